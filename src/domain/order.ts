@@ -1,0 +1,35 @@
+import type { Day, Take } from './records';
+
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : a > b ? 1 : 0;
+}
+
+/** A key that sorts 2 before 10 and 14 before 14A. Hermes' own numeric collation varies by OS. */
+export function naturalKey(text: string): string {
+  return text.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
+}
+
+export function compareDays(a: Day, b: Day): number {
+  return (
+    compareText(a.date, b.date) ||
+    a.dayNumber - b.dayNumber ||
+    a.daySuffix.length - b.daySuffix.length ||
+    compareText(a.daySuffix, b.daySuffix) ||
+    compareText(a.id, b.id)
+  );
+}
+
+export function oldestFirst(a: Take, b: Take): number {
+  return compareText(a.loggedAt, b.loggedAt) || a.takeNumber - b.takeNumber || compareText(a.id, b.id);
+}
+
+export function newestFirst(a: Take, b: Take): number {
+  return oldestFirst(b, a);
+}
+
+/** The item that sorts last. */
+export function last<T>(items: Iterable<T>, compare: (a: T, b: T) => number): T | undefined {
+  let found: T | undefined;
+  for (const item of items) if (found === undefined || compare(item, found) > 0) found = item;
+  return found;
+}

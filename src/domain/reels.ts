@@ -1,0 +1,25 @@
+import { FIRST_FILE } from './file-label';
+import type { FileCount } from './records';
+
+// Only cinema names have a reel: camera letters, three or four digits, then the clip letter.
+const CINEMA_PREFIX = /^([A-Z]{1,2})(_?)(\d{3,4})(_?[A-Z])$/i;
+const LETTERED_CAMERA = /^(?:cam(?:era)?\s+)?([A-Z]{1,2})(?:[\s-]+cam(?:era)?)?$/i;
+
+/** The first file of the next reel, or undefined when the name has no reel. */
+export function nextReel({ prefix, padding }: FileCount): FileCount | undefined {
+  const [, letters, gap, reel, clip] = CINEMA_PREFIX.exec(prefix) ?? [];
+  if (!reel) return undefined;
+  const raised = String(Number(reel) + 1).padStart(reel.length, '0');
+  return { prefix: `${letters}${gap}${raised}${clip}`, number: 1, padding };
+}
+
+/** A guess at a new camera's first file, from how another camera names its own. */
+export function proposeFirstFile(camera: string, model: FileCount): FileCount {
+  const [, modelLetters = '', modelGap = '', reel, clip] = CINEMA_PREFIX.exec(model.prefix) ?? [];
+  const letters = LETTERED_CAMERA.exec(camera)?.[1];
+  if (!reel || !letters) return FIRST_FILE;
+  const cased = modelLetters === modelLetters.toLowerCase() ? letters.toLowerCase() : letters.toUpperCase();
+  // A two-character camera index fills its second place with an underscore: A_0001C, DW0001C.
+  const index = cased.padEnd(modelLetters.length + modelGap.length, '_');
+  return { prefix: index + '1'.padStart(reel.length, '0') + clip, number: 1, padding: model.padding };
+}

@@ -1,0 +1,132 @@
+import type { z } from 'zod';
+
+import { cameraKey } from '../counters';
+import {
+  EXTENSION,
+  fileCounterSchema,
+  fileDaySchema,
+  fileSchema,
+  fileTakeSchema,
+  FORMAT_VERSION,
+  MAX_FILE_BYTES,
+  type FileDay,
+  type ProjectFile,
+} from './file-schema';
+
+export const INVALID_FILE = "This file isn't a valid project file";
+
+/** The message is the cause, to show under `INVALID_FILE`. */
+export class FileRefusal extends Error {}
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  read(): Promise<Uint8Array>;
+}
+
+// Mail and download apps append an ending of their own, or a number before or after the extension.
+const ACCEPTED_NAME = /\.takelog(?:\.json|\.txt|\.bin| ?\(\d+\))*$/i;
+const DEEPEST = 32;
+
+function checkSize(bytes: number): void {
+  if (bytes > MAX_FILE_BYTES) throw new FileRefusal('It is larger than 20 MB. Ask for one day at a time.');
+}
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new FileRefusal('It is damaged, or was not saved as UTF-8 text. Ask for it to be exported again.');
+  }
+}
+
+/** Parsing millions of nested brackets takes seconds and gigabytes, so depth is checked first. */
+function checkDepth(text: string): void {
+  let depth = 0;
+  let inString = false;
+  for (let at = 0; at < text.length; at++) {
+    const char = text[at];
+    if (inString) {
+      if (char === '\\') at++;
+      else if (char === '"') inString = false;
+    } else if (char === '"') inString = true;
+    else if (char === ']' || char === '}') depth--;
+    else if ((char === '[' || char === '{') && ++depth > DEEPEST) {
+      throw new FileRefusal('Its contents are nested too deeply.');
+    }
+  }
+}
+
+function parseJson(text: string): unknown {
+  if (text.trim() === '') throw new FileRefusal('It is empty.');
+  if (!text.trimStart().startsWith('{')) throw new FileRefusal('It does not hold a Take Log project.');
+  checkDepth(text);
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new FileRefusal('It is damaged or incomplete. Ask for it to be sent again.');
+  }
+}
+
+function checkVersion(json: unknown): void {
+  const { formatVersion } = json as { formatVersion?: unknown };
+  if (formatVersion === FORMAT_VERSION) return;
+  throw new FileRefusal(
+    typeof formatVersion === 'number' && formatVersion > FORMAT_VERSION
+      ? 'It was made by a newer version of the app. Update Take Log to open it.'
+      : `Its formatVersion is missing or is not the number ${FORMAT_VERSION}.`,
+  );
+}
+
+function check<T>(schema: z.ZodType<T>, value: unknown, place: string): T {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const path = issue?.path ?? [];
+  const found = path.reduce<unknown>((inner, key) => (inner as Record<PropertyKey, unknown>)[key], value);
+  const fault = found == null ? 'Missing' : issue?.message;
+  throw new FileRefusal(`${[place, ...path].join(', ')}: ${fault}.`);
+}
+
+function checkUnique(seen: Set<string>, key: string, place: string, noun: string): void {
+  if (seen.has(key)) throw new FileRefusal(`${place}: The ${noun} “${key}” appears twice.`);
+  seen.add(key);
+}
+
+function readDays(entries: unknown[]): FileDay[] {
+  const dayIds = new Set<string>();
+  const takeIds = new Set<string>();
+  return entries.map((entry, dayIndex) => {
+    const dayPlace = `Day entry ${dayIndex + 1}`;
+    const day = check(fileDaySchema, entry, dayPlace);
+    checkUnique(dayIds, day.id, dayPlace, 'id');
+
+    const cameras = new Set<string>();
+    const counters = day.counters?.map((item, index) => {
+      const place = `${dayPlace}, counter ${index + 1}`;
+      const counter = check(fileCounterSchema, item, place);
+      checkUnique(cameras, cameraKey(counter.camera), place, 'camera');
+      return counter;
+    });
+    const takes = day.takes.map((item, index) => {
+      const place = `${dayPlace}, take entry ${index + 1}`;
+      const take = check(fileTakeSchema, item, place);
+      checkUnique(takeIds, take.id, place, 'id');
+      return take;
+    });
+    return { ...day, counters, takes };
+  });
+}
+
+/** Rejects with a `FileRefusal` unless the whole file is valid. */
+export async function readProjectFile(picked: PickedFile): Promise<ProjectFile> {
+  if (!ACCEPTED_NAME.test(picked.name)) throw new FileRefusal(`Its name does not end in ${EXTENSION}.`);
+  checkSize(picked.size);
+  const bytes = await picked.read();
+  // Some providers report no size until the file has been read.
+  checkSize(bytes.length);
+  const json = parseJson(decode(bytes));
+  checkVersion(json);
+  const file = check(fileSchema, json, 'File');
+  return { ...file, days: readDays(file.days) };
+}
