@@ -1,0 +1,4 @@
+export function announce(message: string): void {
+  const region = document.getElementById('announcements');
+  if (region) region.textContent = message;
+}

@@ -1,0 +1,92 @@
+import type { Database } from '@/platform/sqlite';
+
+import { inTransaction } from './transaction';
+
+/** Entry n takes the schema from version n to n + 1. Add to the end; never edit a released entry. */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE projects (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    productionTitle TEXT,
+    director TEXT,
+    defaultCamera TEXT,
+    sortIndex INTEGER NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    originDeviceId TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE shoot_days (
+    id TEXT PRIMARY KEY NOT NULL,
+    projectId TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
+    date TEXT NOT NULL,
+    dayNumber INTEGER NOT NULL,
+    daySuffix TEXT NOT NULL,
+    unit TEXT,
+    currentScene TEXT NOT NULL,
+    currentShot TEXT NOT NULL,
+    nextTakeNumber INTEGER NOT NULL,
+    camera TEXT NOT NULL,
+    filePrefix TEXT NOT NULL,
+    fileNextNumber INTEGER NOT NULL,
+    filePadding INTEGER NOT NULL,
+    counters TEXT NOT NULL,
+    editedAt TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX days_by_project ON shoot_days (projectId);
+
+  CREATE TABLE takes (
+    id TEXT PRIMARY KEY NOT NULL,
+    dayId TEXT NOT NULL REFERENCES shoot_days (id) ON DELETE CASCADE,
+    scene TEXT NOT NULL,
+    shot TEXT,
+    takeNumber INTEGER NOT NULL,
+    rating TEXT NOT NULL CHECK (rating IN ('good', 'bad', 'circle')),
+    camera TEXT NOT NULL,
+    fileLabel TEXT NOT NULL,
+    filePrefix TEXT,
+    fileNumber INTEGER,
+    filePadding INTEGER,
+    card INTEGER NOT NULL,
+    notes TEXT NOT NULL,
+    loggedByName TEXT,
+    loggedByPosition TEXT,
+    editedAt TEXT NOT NULL,
+    loggedAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    setupKey TEXT NOT NULL,
+    cameraKey TEXT NOT NULL,
+    labelKey TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX takes_by_day ON takes (dayId, loggedAt, updatedAt);
+  CREATE INDEX takes_by_setup ON takes (setupKey, dayId, takeNumber);
+  CREATE INDEX takes_by_file ON takes (cameraKey, labelKey, card, dayId);
+
+  CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    theme TEXT NOT NULL,
+    autofillEnabled INTEGER NOT NULL,
+    autofillCamera TEXT NOT NULL,
+    autofillName TEXT NOT NULL,
+    autofillPosition TEXT NOT NULL,
+    hapticsEnabled INTEGER NOT NULL,
+    deviceId TEXT NOT NULL
+  ) STRICT;
+  `,
+];
+
+export class NewerDatabaseError extends Error {}
+
+export async function migrate(db: Database, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+  const version =
+    (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
+  if (version > migrations.length) throw new NewerDatabaseError(`The log has schema version ${version}.`);
+  await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL');
+  for (const [index, sql] of migrations.entries()) {
+    if (index >= version)
+      await inTransaction(db, () => db.execAsync(`${sql}; PRAGMA user_version = ${index + 1}`));
+  }
+}

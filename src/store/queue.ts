@@ -1,0 +1,43 @@
+import type { Change } from '@/domain/change';
+import type { Database } from '@/platform/sqlite';
+
+import { writeChange } from './write-change';
+
+/** The only way to the connection. Jobs run one at a time, and changes are written in order. */
+export class Queue {
+  /** Changes that are on screen but not yet in the database, oldest first. */
+  readonly pending: Change[] = [];
+  private tail: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly db: Database,
+    private readonly onAttempt: (unsaved: readonly Change[]) => void,
+  ) {}
+
+  run<T>(job: (db: Database) => Promise<T>): Promise<T> {
+    const result = this.tail.then(() => job(this.db));
+    this.tail = result.catch(() => {});
+    return result;
+  }
+
+  write(change: Change): void {
+    this.pending.push(change);
+    void this.flush();
+  }
+
+  /** Writes what is pending. A change that fails stays first in line, and the result is false. */
+  flush(): Promise<boolean> {
+    return this.run(async (db) => {
+      try {
+        while (this.pending[0]) {
+          await writeChange(db, this.pending[0]);
+          this.pending.shift();
+        }
+      } catch (error) {
+        console.warn('A change could not be written.', error);
+      }
+      this.onAttempt(this.pending);
+      return this.pending.length === 0;
+    });
+  }
+}

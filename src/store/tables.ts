@@ -1,0 +1,63 @@
+import { cameraKey } from '@/domain/counters';
+import { fileKey } from '@/domain/file-label';
+import {
+  daySchema,
+  projectSchema,
+  settingsSchema,
+  takeSchema,
+  type Day,
+  type Project,
+  type Settings,
+  type Take,
+} from '@/domain/records';
+import { setupKey } from '@/domain/setups';
+
+/**
+ * Rows cross to and from SQLite as one JSON text. That is ten times faster than row by row,
+ * and keeps numbers and text apart on every platform.
+ */
+export interface Table<T> {
+  /** Takes a JSON list of `toRow` results. It updates in place, as a replace would cascade. */
+  upsert: string;
+  toRow(record: T): unknown[];
+  /** Gives a JSON list of records. A join or WHERE clause can follow. */
+  select: string;
+}
+
+const JSON_COLUMNS = new Set(['counters', 'editedAt']);
+const BOOLEAN_COLUMNS = new Set(['autofillEnabled', 'hapticsEnabled']);
+
+function table<T>(
+  name: string,
+  shape: Record<keyof T & string, unknown>,
+  derived: Record<string, (record: T) => unknown> = {},
+): Table<T> {
+  const fields = Object.keys(shape) as (keyof T & string)[];
+  const derivers = Object.values(derived);
+  const columns = [...fields, ...Object.keys(derived)];
+  const read = (field: string): string => {
+    if (BOOLEAN_COLUMNS.has(field)) return `json(iif(${field}, 'true', 'false'))`;
+    return JSON_COLUMNS.has(field) ? `json(${field})` : field;
+  };
+  return {
+    upsert: `INSERT INTO ${name} (${columns.join()})
+      SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+      ON CONFLICT (id) DO UPDATE SET ${columns
+        .filter((column) => column !== 'id')
+        .map((column) => `${column} = excluded.${column}`)
+        .join()}`,
+    toRow: (record) => [...fields.map((field) => record[field]), ...derivers.map((derive) => derive(record))],
+    select: `SELECT json_group_array(json_object(${fields.map((field) => `'${field}', ${read(field)}`).join()})) FROM ${name}`,
+  };
+}
+
+export const projectsTable = table<Project>('projects', projectSchema.shape);
+export const daysTable = table<Day>('shoot_days', daySchema.shape);
+export const settingsTable = table<Settings>('settings', settingsSchema.shape, { id: () => 1 });
+
+// SQLite folds only ASCII case, so the keys for look-ups come from the same rules as the slate's.
+export const takesTable = table<Take>('takes', takeSchema.shape, {
+  setupKey: (take) => setupKey(take.scene, take.shot),
+  cameraKey: (take) => cameraKey(take.camera),
+  labelKey: (take) => fileKey(take.fileLabel),
+});

@@ -1,0 +1,36 @@
+import type { Change } from '@/domain/change';
+import type { Database } from '@/platform/sqlite';
+
+import { daysTable, projectsTable, settingsTable, takesTable, type Table } from './tables';
+import { inTransaction } from './transaction';
+
+const ROWS_PER_STATEMENT = 2000;
+
+async function upsert<T>(db: Database, table: Table<T>, records: readonly T[] = []): Promise<void> {
+  for (let start = 0; start < records.length; start += ROWS_PER_STATEMENT) {
+    const rows = records.slice(start, start + ROWS_PER_STATEMENT).map(table.toRow);
+    await db.runAsync(table.upsert, JSON.stringify(rows));
+  }
+}
+
+async function remove(
+  db: Database,
+  table: 'projects' | 'shoot_days' | 'takes',
+  ids: readonly string[] = [],
+): Promise<void> {
+  if (ids.length === 0) return;
+  await db.runAsync(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, JSON.stringify(ids));
+}
+
+export function writeChange(db: Database, change: Change): Promise<void> {
+  return inTransaction(db, async () => {
+    await upsert(db, settingsTable, change.settings && [change.settings]);
+    await upsert(db, projectsTable, change.projects);
+    await upsert(db, daysTable, change.days);
+    await upsert(db, takesTable, change.takes);
+    // Removals come last, so that days have left a merged project before it cascades.
+    await remove(db, 'takes', change.removedTakes);
+    await remove(db, 'shoot_days', change.removedDays);
+    await remove(db, 'projects', change.removedProjects);
+  });
+}
