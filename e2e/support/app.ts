@@ -1,0 +1,165 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, type Locator, type Page } from '@playwright/test';
+
+type Cell = 'scene' | 'shot' | 'take' | 'camera' | 'file';
+type Rating = 'Good' | 'Bad' | 'Circle';
+
+/** A name may go on after a comma. */
+function named(name: string): RegExp {
+  return new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,|$)`);
+}
+
+/** Uses the app as a person does, finding controls as a screen reader would. */
+export class App {
+  constructor(readonly page: Page) {}
+
+  button(name: string): Locator {
+    return this.page.getByRole('button', { name: named(name) });
+  }
+
+  option(name: string): Locator {
+    return this.page.getByRole('radio', { name: named(name) });
+  }
+
+  field(name: string): Locator {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  shown(testId: string): Locator {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  get rows(): Locator {
+    return this.shown('take-row');
+  }
+
+  get toast(): Locator {
+    return this.shown('toast');
+  }
+
+  /** The row whose accessible name starts with this. */
+  row(start: string): Locator {
+    return this.rows.and(this.button(start));
+  }
+
+  async tap(...names: string[]): Promise<void> {
+    for (const name of names) await this.button(name).click();
+  }
+
+  async fill(values: Record<string, string>): Promise<void> {
+    for (const [name, value] of Object.entries(values)) await this.field(name).fill(value);
+  }
+
+  async confirm(action: string): Promise<void> {
+    await this.page.getByRole('alertdialog').getByRole('button', { name: action }).click();
+  }
+
+  async createProject(name: string, others: Record<string, string> = {}): Promise<void> {
+    await this.tap('New project');
+    await this.fill({ Name: name, ...others });
+    await this.tap('Save');
+  }
+
+  async addDay(values: Record<string, string> = {}): Promise<void> {
+    await this.tap('Add Day');
+    await this.fill(values);
+    await this.tap('Save');
+  }
+
+  async openDay(day: string): Promise<void> {
+    await this.tap(day);
+    await this.button('Good').waitFor();
+  }
+
+  /** From Projects to the slate of a new project's first day. */
+  async startShoot(name = 'Night Swim', lastFile?: string): Promise<void> {
+    await this.createProject(name);
+    await this.tap(name);
+    await this.addDay({ Date: '2025-03-04' });
+    await this.openDay('Day 1');
+    if (lastFile) await this.edit('file', { 'Last file on the card': lastFile });
+  }
+
+  async open(cell: Cell): Promise<void> {
+    await this.shown(`slate-${cell}`).click();
+  }
+
+  async edit(cell: Cell, values: Record<string, string>): Promise<void> {
+    await this.open(cell);
+    await this.fill(values);
+    await this.tap('Done');
+  }
+
+  async log(...ratings: Rating[]): Promise<void> {
+    await this.tap(...ratings);
+  }
+
+  async switchCamera(camera: string): Promise<void> {
+    await this.open('camera');
+    await this.option(`Camera ${camera}`).click();
+  }
+
+  async swipe(row: Locator): Promise<void> {
+    const box = (await row.boundingBox())!;
+    const y = box.y + box.height / 2;
+    await this.page.mouse.move(box.x + 160, y);
+    await this.page.mouse.down();
+    await this.page.mouse.move(box.x + 10, y, { steps: 6 });
+    await this.page.mouse.up();
+  }
+
+  /** Lets the last write finish, as the time that a person takes would. */
+  async settle(): Promise<void> {
+    await this.page.waitForTimeout(250);
+  }
+
+  async restart(): Promise<void> {
+    await this.settle();
+    await this.page.reload();
+  }
+
+  async goHome(): Promise<void> {
+    await this.settle();
+    await this.page.goto(new URL('/', this.page.url()).href);
+    await this.button('Menu').waitFor();
+  }
+
+  /** From a project's screen. */
+  async export(action: 'Export project file' | 'Export report', day?: string): Promise<{ name: string; text: string }> {
+    await this.tap(action);
+    if (day) await this.option(day).click();
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap('Share')]);
+    await this.tap('Done');
+    return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
+  }
+
+  /** From Projects, as far as the review or the refusal. */
+  async pick(file: { name: string; text: string | Buffer } | string): Promise<void> {
+    await this.tap('Menu');
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap('Import')]);
+    await chooser.setFiles(typeof file === 'string' ? file : { name: file.name, mimeType: '', buffer: Buffer.from(file.text) });
+  }
+
+  async import(file: Parameters<App['pick']>[0]): Promise<void> {
+    await this.pick(file);
+    await this.tap('Apply', 'Done');
+  }
+
+  async expectSlate(values: Partial<Record<Cell, string>>): Promise<void> {
+    for (const [cell, value] of Object.entries(values)) await expect(this.shown(`slate-${cell}`)).toHaveText(value);
+  }
+
+  /** The rows' accessible names from the top of the screen down. The list reuses rows, so page order is no guide. */
+  async expectRows(names: string[]): Promise<void> {
+    const read = (): Promise<(string | null)[]> =>
+      this.rows.evaluateAll((rows) =>
+        rows.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top).map((row) => row.ariaLabel),
+      );
+    await expect.poll(read).toEqual(names);
+  }
+}

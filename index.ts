@@ -1,0 +1,3 @@
+// First, so that the database opens while the rest of the app loads.
+import './src/store/start';
+import 'expo-router/entry';

@@ -1,0 +1,59 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="referrer" content="no-referrer" />
+    <title>Take Log</title>
+    <script>
+      // The stored theme, before the first paint.
+      document.documentElement.dataset.theme = localStorage.getItem('theme') ?? 'system';
+    </script>
+    <style>
+      html {
+        color-scheme: light dark;
+        background: light-dark(#f7f6f2, #151514);
+      }
+      html[data-theme='light'] {
+        color-scheme: light;
+      }
+      html[data-theme='dark'] {
+        color-scheme: dark;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* A field's caret shows its focus, and a panel is not a control. */
+      input:not([type='date']),
+      textarea,
+      [tabindex='-1'] {
+        outline: none;
+      }
+      #announcements {
+        position: fixed;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+        white-space: nowrap;
+        contain: strict;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Take Log needs JavaScript.</noscript>
+    <div id="root"></div>
+    <div id="announcements" role="status"></div>
+  </body>
+</html>

@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/screens/root/root-layout';
+export { CrashScreen as ErrorBoundary } from '@/screens/trouble/crash-screen';

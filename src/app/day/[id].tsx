@@ -1,0 +1,1 @@
+export { SlateScreen as default } from '@/slate/slate-screen';

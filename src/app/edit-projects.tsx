@@ -1,0 +1,1 @@
+export { EditProjectsScreen as default } from '@/screens/edit-projects/edit-projects-screen';

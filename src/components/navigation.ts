@@ -1,0 +1,33 @@
+import { router, useLocalSearchParams, type Href } from 'expo-router';
+
+import { logbook } from '@/store/launch';
+import { flushTyping } from '@/store/typing';
+
+// An imported id can be any text, and the router decodes percent signs more than once.
+function toSegment(id: string): string {
+  return id.replace(/[^A-Za-z\d-]/g, (char) => `_${char.charCodeAt(0).toString(16).padStart(4, '0')}`);
+}
+
+export function useRouteId(): string {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  return id.replace(/_([\da-f]{4})/g, (_escape, code: string) => String.fromCharCode(parseInt(code, 16)));
+}
+
+export function projectRoute(projectId: string): Href {
+  return `/project/${toSegment(projectId)}`;
+}
+
+export function openSlate(dayId: string): void {
+  // The takes load while the screen mounts. The slate asks again, and shows a failure.
+  logbook()
+    .openDay(dayId)
+    .catch(() => {});
+  router.navigate(`/day/${toSegment(dayId)}`);
+}
+
+/** `parent` is where to go when a link opened this screen with nothing behind it. */
+export function goBack(parent: Href = '/'): void {
+  flushTyping();
+  if (router.canGoBack()) router.back();
+  else router.replace(parent);
+}

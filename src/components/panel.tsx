@@ -1,0 +1,112 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useModal } from '@/platform/use-modal';
+import { useIsLargeText } from '@/theme/layout';
+import { COLUMN, motion, radius, space } from '@/theme/metrics';
+import { themed } from '@/theme/theme';
+
+import { UnsavedBadge } from './badge';
+import { FlatButton } from './row';
+import { ScrollArea } from './scroll-area';
+import { Text } from './text';
+
+const RISING = {
+  animationName: { from: { transform: [{ translateY: space.xxl }] }, to: { transform: [{ translateY: 0 }] } },
+  animationDuration: motion.panelMs,
+  animationTimingFunction: 'ease-out',
+} as const;
+
+// Enough to keep a few rows in view above the keyboard.
+const TALL = 600;
+
+interface PanelProps {
+  title: string;
+  onClose: () => void;
+  /** Makes it a create form, with Cancel and Save in place of Done. */
+  onSave?: () => void;
+  /** The record being edited, to mark the panel when it could not be written. */
+  recordId?: string;
+  /** `fields` leaves room for the keyboard, `list` lets its child scroll, and `rows` is only as tall as it needs. */
+  holds?: 'fields' | 'list' | 'rows';
+  children: ReactNode;
+}
+
+export function Panel({
+  title,
+  onClose,
+  onSave,
+  recordId,
+  holds = 'fields',
+  children,
+}: PanelProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const room = useWindowDimensions().height - insets.top - space.l;
+  const frame = useRef<View>(null);
+  const still = useReducedMotion();
+  const largeText = useIsLargeText();
+  useModal(frame, onClose);
+
+  const heading = (
+    <Text
+      role="heading"
+      kind="heading"
+      style={[styles.title, onSave && styles.centred, onSave && largeText && styles.ownLine]}>
+      {title}
+    </Text>
+  );
+  return (
+    <View
+      ref={frame}
+      role="dialog"
+      aria-label={title}
+      tabIndex={-1}
+      onAccessibilityEscape={onClose}
+      style={styles.frame}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <Animated.View
+        style={[
+          styles.sheet,
+          { maxHeight: room, paddingBottom: insets.bottom },
+          holds !== 'rows' && { minHeight: Math.min(room, TALL) },
+          !still && RISING,
+        ]}>
+        <View style={[styles.header, largeText && styles.wrapping]}>
+          {onSave && largeText && heading}
+          {onSave && <FlatButton name="Cancel" ink="secondary" onPress={onClose} />}
+          {!(onSave && largeText) && heading}
+          {recordId !== undefined && <UnsavedBadge id={recordId} />}
+          <FlatButton name={onSave ? 'Save' : 'Done'} onPress={onSave ?? onClose} />
+        </View>
+        {holds === 'list' ? children : <ScrollArea>{children}</ScrollArea>}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  frame: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+    backgroundColor: palette.panel,
+    boxShadow: `0 0 0 1px ${palette.divider}`,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: space.s,
+    paddingBottom: space.xs,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  title: { flex: 1, paddingLeft: space.l },
+  centred: { paddingLeft: 0, textAlign: 'center' },
+  ownLine: { flexBasis: '100%', paddingTop: space.s },
+}));

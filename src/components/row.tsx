@@ -1,0 +1,142 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Ink } from '@/theme/colors';
+import { radius, space, TARGET } from '@/theme/metrics';
+
+import { Icon, type IconName } from './icon';
+import { Tappable, type TappableProps } from './tappable';
+import { Text } from './text';
+
+interface RowProps extends Omit<TappableProps, 'children' | 'style'> {
+  title: string;
+  detail?: string;
+  /** A file label, set in the monospaced face. */
+  file?: string;
+  ink?: Ink;
+  icon?: IconName;
+  /** Drawn at the end of the row, inside its target. */
+  end?: ReactNode;
+  /** A second control, beside the row's own. */
+  beside?: ReactNode;
+}
+
+/** Without `onPress` it is plain text. */
+export function Row({
+  title,
+  detail,
+  file,
+  ink = 'text',
+  icon,
+  end,
+  beside,
+  ...press
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon name={icon} ink={ink} />}
+      <View style={styles.lanes}>
+        <View style={styles.words}>
+          <Text kind="label" ink={ink}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text kind="detail" ink="secondary">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {file ? <Text kind="monoField">{file}</Text> : null}
+      </View>
+      {end}
+    </>
+  );
+  return (
+    <View style={styles.pair}>
+      {press.onPress ? (
+        <Tappable aria-label={[title, detail, file].filter(Boolean).join(', ')} {...press} style={styles.row}>
+          {content}
+        </Tappable>
+      ) : (
+        <View testID={press.testID} style={styles.row}>
+          {content}
+        </View>
+      )}
+      {beside}
+    </View>
+  );
+}
+
+export function Chevron(): ReactElement {
+  return <Icon name="chevron-right" ink="secondary" />;
+}
+
+interface OptionRowProps extends Omit<RowProps, 'icon'> {
+  chosen: boolean;
+}
+
+/** One of several rows to choose from. */
+export function OptionRow({ chosen, ...row }: OptionRowProps): ReactElement {
+  const icon = chosen ? 'radiobox-marked' : 'radiobox-blank';
+  return <Row role="radio" aria-checked={chosen} icon={icon} ink={chosen ? 'action' : 'text'} {...row} />;
+}
+
+interface FlatButtonProps {
+  name: string;
+  /** Shown in place of the name. */
+  words?: string;
+  icon?: IconName;
+  ink?: Ink;
+  onPress: () => void;
+  pressedStyle?: TappableProps['pressedStyle'];
+}
+
+export function FlatButton({
+  name,
+  words = name,
+  icon,
+  ink = 'action',
+  ...press
+}: FlatButtonProps): ReactElement {
+  return (
+    <Tappable aria-label={name} {...press} style={styles.flat}>
+      {icon && <Icon name={icon} size={words ? 'small' : 'medium'} ink={ink} />}
+      {words ? (
+        <Text kind="label" ink={ink}>
+          {words}
+        </Text>
+      ) : null}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flex: 1,
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+  lanes: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+  },
+  words: { maxWidth: '100%' },
+  flat: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.l,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { space, TARGET } from '@/theme/metrics';
+
+import { ToastClearance } from './toast-host';
+
+/** A scrolling column of cards that keeps the field in use, and its error, above the keyboard. */
+export function ScrollArea({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={TARGET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}>
+      {children}
+      <ToastClearance />
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.xs },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import { INKS, type Ink } from '@/theme/colors';
+import { themed } from '@/theme/theme';
+import { growthLimit, typeStyles, type TextRole } from '@/theme/type';
+
+interface TextProps extends NativeTextProps {
+  kind?: TextRole;
+  ink?: Ink;
+}
+
+export function Text({ kind = 'body', ink = 'text', style, ...props }: TextProps): ReactElement {
+  const inks = useInks();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={growthLimit(kind)}
+      {...props}
+      style={[typeStyles[kind], inks[ink], style]}
+    />
+  );
+}
+
+const useInks = themed(
+  (palette) =>
+    Object.fromEntries(INKS.map((ink) => [ink, { color: palette[ink], flexShrink: 1 }])) as Record<
+      Ink,
+      TextStyle
+    >,
+);

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { UnsavedBadge } from '@/components/badge';
+import { Card } from '@/components/card';
+import { confirm } from '@/components/dialog';
+import { FlatButton, Row } from '@/components/row';
+import { moveProject } from '@/domain/projects';
+import type { Project } from '@/domain/records';
+import { counted } from '@/domain/wording';
+import { announce } from '@/platform/announce';
+import { logbook } from '@/store/launch';
+import { daysOf } from '@/store/library';
+import { takeCount } from '@/store/summaries';
+
+export function move(from: number, to: number): void {
+  const { projects } = logbook().state;
+  if (from === to || !projects[to]) return;
+  logbook().commit(moveProject(projects, from, to));
+  announce(`${projects[from]?.name} is now ${to + 1} of ${projects.length}`);
+}
+
+async function remove(project: Project): Promise<void> {
+  const days = daysOf(logbook().state.days, project.id);
+  const contents = `${counted(days.length, 'day')} and ${counted(takeCount(logbook().state.stats, days), 'take')}`;
+  const message = `This deletes the project with its ${contents}. It can’t be undone.`;
+  if (await confirm({ title: `Delete ${project.name}?`, message, action: 'Delete' })) {
+    logbook().commit({ removedProjects: [project.id] });
+  }
+}
+
+interface ProjectCardProps {
+  project: Project;
+  index: number;
+  isLast: boolean;
+  handle: ReactElement;
+  onRename: (project: Project) => void;
+}
+
+export function ProjectCard({ project, index, isLast, handle, onRename }: ProjectCardProps): ReactElement {
+  const { name } = project;
+  return (
+    <Card>
+      <Row testID="project-row" title={name} end={<UnsavedBadge id={project.id} />} beside={handle} />
+      <View style={styles.actions}>
+        <FlatButton name={`Rename, ${name}`} words="Rename" onPress={() => onRename(project)} />
+        <FlatButton
+          name={`Delete, ${name}`}
+          words="Delete"
+          ink="destructive"
+          onPress={() => void remove(project)}
+        />
+        <View style={styles.moves}>
+          {index > 0 && (
+            <FlatButton
+              name={`Move up, ${name}`}
+              words=""
+              icon="arrow-up"
+              ink="text"
+              onPress={() => move(index, index - 1)}
+            />
+          )}
+          {!isLast && (
+            <FlatButton
+              name={`Move down, ${name}`}
+              words=""
+              icon="arrow-down"
+              ink="text"
+              onPress={() => move(index, index + 1)}
+            />
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  moves: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+});

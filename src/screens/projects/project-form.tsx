@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/card';
+import { FormField, useAutosaveForm, useCreateForm, type Form } from '@/components/form';
+import { Panel } from '@/components/panel';
+import { projectForm } from '@/domain/forms';
+import { createProject, editProject, type ProjectDetails } from '@/domain/projects';
+import type { Project } from '@/domain/records';
+import { newId } from '@/platform/ids';
+import { logbook } from '@/store/launch';
+
+interface FieldsProps {
+  form: Form<keyof ProjectDetails>;
+  onSubmit: () => void;
+}
+
+function ProjectFields({ form, onSubmit }: FieldsProps): ReactElement {
+  return (
+    <Card>
+      <FormField
+        form={form}
+        name="name"
+        label="Name"
+        placeholder="Required"
+        autoFocus
+        onSubmitEditing={onSubmit}
+      />
+      <FormField form={form} name="productionTitle" label="Production title" />
+      <FormField form={form} name="director" label="Director" />
+      <FormField form={form} name="defaultCamera" label="Default camera" kind="code" />
+    </Card>
+  );
+}
+
+function textsOf(project?: Project): ProjectDetails {
+  return {
+    name: project?.name ?? '',
+    productionTitle: project?.productionTitle ?? '',
+    director: project?.director ?? '',
+    defaultCamera: project?.defaultCamera ?? '',
+  };
+}
+
+function addProject(details: ProjectDetails): void {
+  const { projects, settings } = logbook().state;
+  logbook().commit({ projects: [createProject(newId(), projects, details, settings.deviceId, Date.now())] });
+}
+
+export function NewProjectPanel({ onClose }: { onClose: () => void }): ReactElement {
+  const form = useCreateForm(projectForm, textsOf(), addProject, onClose);
+  return (
+    <Panel title="New project" onClose={form.cancel} onSave={form.save}>
+      <ProjectFields form={form} onSubmit={form.save} />
+    </Panel>
+  );
+}
+
+function saveProject(projectId: string, edit: Partial<ProjectDetails>): void {
+  const project = logbook().state.projects.find(({ id }) => id === projectId);
+  if (project) logbook().commit({ projects: [editProject(project, edit, Date.now())] });
+}
+
+export function EditProjectPanel({
+  project,
+  onClose,
+}: {
+  project: Project;
+  onClose: () => void;
+}): ReactElement {
+  const form = useAutosaveForm(projectForm, textsOf(project), (edit) => saveProject(project.id, edit));
+  const done = (): void => form.finish(onClose);
+  return (
+    <Panel title="Edit project" recordId={project.id} onClose={done}>
+      <ProjectFields form={form} onSubmit={done} />
+    </Panel>
+  );
+}

@@ -1,0 +1,74 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { DialogHost } from '@/components/dialog';
+import { ICON_FONT } from '@/components/icon';
+import { ToastHost } from '@/components/toast-host';
+import { onForegroundChange } from '@/platform/foreground';
+import { guardLeaving } from '@/platform/leave-guard';
+import { useLogbook } from '@/store/hooks';
+import { logbook, useLaunch } from '@/store/launch';
+import { flushTyping } from '@/store/typing';
+import { FONT_FILES } from '@/theme/fonts';
+import { ThemeProvider, usePalette } from '@/theme/theme';
+
+import { CrashScreen } from '../trouble/crash-screen';
+import { LaunchTrouble } from '../trouble/launch-trouble';
+
+function saveEverything(): void {
+  flushTyping();
+  void logbook().flush();
+}
+
+function Screens(): ReactElement {
+  const backgroundColor = usePalette().panel;
+  return (
+    <DialogHost>
+      <Stack
+        unstable_screenErrorBoundary={CrashScreen}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+      />
+      <ToastHost />
+    </DialogHost>
+  );
+}
+
+function OpenApp(): ReactElement {
+  const theme = useLogbook(({ settings }) => settings.theme);
+  useEffect(() => onForegroundChange(saveEverything), []);
+  useEffect(() => guardLeaving(() => logbook().state.unsaved.size > 0), []);
+  return (
+    <ThemeProvider choice={theme}>
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardProvider preload={false}>
+          <Screens />
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </ThemeProvider>
+  );
+}
+
+/** The splash stays until the fonts and the stored theme are in, so the wrong theme never shows. */
+export function RootLayout(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
+  const launch = useLaunch();
+  const waiting = launch.status === 'opening' || !(fontsLoaded || fontError);
+  useEffect(() => {
+    if (!waiting) hideSplash();
+  }, [waiting]);
+
+  if (waiting) return null;
+  if (launch.status === 'ready') return <OpenApp />;
+  return (
+    <ThemeProvider>
+      <LaunchTrouble launch={launch} />
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

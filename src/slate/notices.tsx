@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/badge';
+import { FlatButton } from '@/components/row';
+import type { Offer, Warning } from '@/domain/advice';
+import { setPosition } from '@/domain/slate';
+import { announce } from '@/platform/announce';
+import { space } from '@/theme/metrics';
+import { themed } from '@/theme/theme';
+
+import { act } from './actions';
+
+function accept({ takeNumber }: Offer): void {
+  act((slate, now) => setPosition(slate, { nextTakeNumber: takeNumber }, now));
+  announce(`Take ${takeNumber}`);
+}
+
+interface NoticesProps {
+  offers: readonly Offer[];
+  warnings: readonly Warning[];
+}
+
+/** Offers and warnings about the next take. They sit under the keys, so the keys never move. */
+export function Notices({ offers, warnings }: NoticesProps): ReactElement | null {
+  const styles = useStyles();
+  if (offers.length + warnings.length === 0) return null;
+  return (
+    <View style={styles.notices}>
+      <View style={styles.offers}>
+        {offers.map((offer) => (
+          <FlatButton
+            key={offer.text}
+            name={offer.text}
+            icon="arrow-right-bold"
+            onPress={() => accept(offer)}
+          />
+        ))}
+      </View>
+      {warnings.map(({ flag, text }) => (
+        <View key={flag} style={styles.warning}>
+          <Notice text={text} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  notices: { borderBottomWidth: 1, borderColor: palette.divider, backgroundColor: palette.card },
+  offers: { flexDirection: 'row', flexWrap: 'wrap' },
+  warning: { paddingHorizontal: space.l, paddingVertical: space.s },
+}));

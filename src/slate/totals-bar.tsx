@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FlatButton } from '@/components/row';
+import { Text } from '@/components/text';
+import { RATINGS, type Rating } from '@/domain/records';
+import { RATING_NAMES } from '@/domain/wording';
+import { useLogbook } from '@/store/hooks';
+import { space, TARGET } from '@/theme/metrics';
+import { themed } from '@/theme/theme';
+
+function Total({ rating }: { rating: Rating }): ReactElement {
+  const count = useLogbook(({ log }) => log?.index.totals[rating]);
+  return <Text kind="key" ink="secondary">{`${RATING_NAMES[rating]} ${count}`}</Text>;
+}
+
+export function TotalsBar({ newestTake, onNote }: { newestTake?: number; onNote: () => void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <View testID="totals" style={styles.totals}>
+        {RATINGS.map((rating) => (
+          <Total key={rating} rating={rating} />
+        ))}
+      </View>
+      {newestTake !== undefined && (
+        <FlatButton name={`Note, T${newestTake}`} words="Note" icon="pencil" onPress={onNote} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  bar: {
+    minHeight: TARGET + 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.l + space.xs,
+    paddingRight: space.xs,
+    borderBottomWidth: 1,
+    borderColor: palette.divider,
+  },
+  totals: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m },
+}));
