@@ -8,21 +8,15 @@ import { usePalette } from '@/theme/theme';
 
 import type { FieldProps } from './field';
 import { Row } from './row';
-import { Text } from './text';
 
 /** The phone's own picker: a calendar in place on iOS, a dialog on Android. */
 export function DateField({ label, value, onChangeText }: FieldProps): ReactElement {
   const palette = usePalette();
   const [picking, setPicking] = useState(false);
-  const shown = dateName(value, 'medium');
+
   return (
     <>
-      <Row
-        title={label}
-        aria-label={`${label}, ${shown}`}
-        end={<Text>{shown}</Text>}
-        onPress={() => setPicking(!picking)}
-      />
+      <Row title={label} value={dateName(value, 'medium')} onPress={() => setPicking(!picking)} />
       {picking && (
         <DateTimePicker
           mode="date"

@@ -58,6 +58,6 @@ const useStyles = themed((palette) => ({
     paddingHorizontal: space.xl,
     paddingVertical: space.xxl,
   },
-  centred: { maxWidth: '100%', textAlign: 'center' },
+  centred: { textAlign: 'center' },
   action: { alignSelf: 'stretch', paddingTop: space.m },
 }));

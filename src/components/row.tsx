@@ -11,7 +11,8 @@ import { Text } from './text';
 interface RowProps extends Omit<TappableProps, 'children' | 'style'> {
   title: string;
   detail?: string;
-  /** A file label, set in the monospaced face. */
+  value?: string;
+  /** A value that is a file label, set in the monospaced face. */
   file?: string;
   ink?: Ink;
   icon?: IconName;
@@ -25,6 +26,7 @@ interface RowProps extends Omit<TappableProps, 'children' | 'style'> {
 export function Row({
   title,
   detail,
+  value,
   file,
   ink = 'text',
   icon,
@@ -46,6 +48,7 @@ export function Row({
             </Text>
           ) : null}
         </View>
+        {value ? <Text kind="tag">{value}</Text> : null}
         {file ? <Text kind="monoField">{file}</Text> : null}
       </View>
       {end}
@@ -54,7 +57,10 @@ export function Row({
   return (
     <View style={styles.pair}>
       {press.onPress ? (
-        <Tappable aria-label={[title, detail, file].filter(Boolean).join(', ')} {...press} style={styles.row}>
+        <Tappable
+          aria-label={[title, detail, value, file].filter(Boolean).join(', ')}
+          {...press}
+          style={styles.row}>
           {content}
         </Tappable>
       ) : (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { TARGET } from '@/theme/metrics';
+import { space, TARGET } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 
 /** A browser waits 50 ms before it shows a press; a phone does not wait. */
@@ -27,5 +27,6 @@ export function Tappable({ style, pressedStyle, ...props }: TappableProps): Reac
 
 const useStyles = themed((palette) => ({
   target: { minHeight: TARGET, minWidth: TARGET },
-  pressed: { backgroundColor: palette.pressed },
+  // A tint and a rim, since a darker shade would take the text under 7:1.
+  pressed: { backgroundColor: palette.pressed, boxShadow: `inset 0 0 ${space.m}px ${palette.pressedRim}` },
 }));

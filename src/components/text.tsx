@@ -23,8 +23,7 @@ export function Text({ kind = 'body', ink = 'text', style, ...props }: TextProps
 
 const useInks = themed(
   (palette) =>
-    Object.fromEntries(INKS.map((ink) => [ink, { color: palette[ink], flexShrink: 1 }])) as Record<
-      Ink,
-      TextStyle
-    >,
+    Object.fromEntries(
+      INKS.map((ink) => [ink, { color: palette[ink], flexShrink: 1, maxWidth: '100%' }]),
+    ) as Record<Ink, TextStyle>,
 );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/badge';
 import { FlatButton } from '@/components/row';
+import { Tappable } from '@/components/tappable';
 import type { Offer, Warning } from '@/domain/advice';
 import { setPosition } from '@/domain/slate';
 import { announce } from '@/platform/announce';
@@ -10,6 +11,7 @@ import { space } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 
 import { act } from './actions';
+import type { PanelName } from './panels/slate-panel';
 
 function accept({ takeNumber }: Offer): void {
   act((slate, now) => setPosition(slate, { nextTakeNumber: takeNumber }, now));
@@ -19,10 +21,11 @@ function accept({ takeNumber }: Offer): void {
 interface NoticesProps {
   offers: readonly Offer[];
   warnings: readonly Warning[];
+  onOpen: (panel: PanelName) => void;
 }
 
 /** Offers and warnings about the next take. They sit under the keys, so the keys never move. */
-export function Notices({ offers, warnings }: NoticesProps): ReactElement | null {
+export function Notices({ offers, warnings, onOpen }: NoticesProps): ReactElement | null {
   const styles = useStyles();
   if (offers.length + warnings.length === 0) return null;
   return (
@@ -38,9 +41,9 @@ export function Notices({ offers, warnings }: NoticesProps): ReactElement | null
         ))}
       </View>
       {warnings.map(({ flag, text }) => (
-        <View key={flag} style={styles.warning}>
+        <Tappable key={flag} aria-label={text} onPress={() => onOpen('file')} style={styles.warning}>
           <Notice text={text} />
-        </View>
+        </Tappable>
       ))}
     </View>
   );
@@ -49,5 +52,5 @@ export function Notices({ offers, warnings }: NoticesProps): ReactElement | null
 const useStyles = themed((palette) => ({
   notices: { borderBottomWidth: 1, borderColor: palette.divider, backgroundColor: palette.card },
   offers: { flexDirection: 'row', flexWrap: 'wrap' },
-  warning: { paddingHorizontal: space.l, paddingVertical: space.s },
+  warning: { justifyContent: 'center', paddingHorizontal: space.l, paddingVertical: space.s },
 }));

@@ -92,7 +92,7 @@ export function SlateView({ slate, index, onOpen }: SlateViewProps): ReactElemen
             takes={takes}
             clashesElsewhere={clashesElsewhere}
             width={listWidth}
-            header={<Notices offers={offers} warnings={warnings} />}
+            header={<Notices offers={offers} warnings={warnings} onOpen={onOpen} />}
             onEdit={onOpen}
           />
         </View>

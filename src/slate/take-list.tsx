@@ -8,6 +8,7 @@ import { Text } from '@/components/text';
 import { ToastClearance } from '@/components/toast-host';
 import type { Take } from '@/domain/records';
 import { useLogbook } from '@/store/hooks';
+import { logbook } from '@/store/launch';
 import { space } from '@/theme/metrics';
 
 import { TakeRow } from './take-row';
@@ -40,7 +41,13 @@ export function TakeList({
   onEdit,
 }: TakeListProps): ReactElement {
   const showsCamera = useLogbook(({ log }) => (log?.index.cameraCount ?? 0) > 1);
-  const [choosingId, setChoosingId] = useState<string>();
+  // The ratings on offer close by themselves as soon as any take changes.
+  const [choosing, setChoosing] = useState<{ takeId: string; among: readonly Take[] }>();
+  const choosingId = choosing?.among === takes ? choosing.takeId : undefined;
+  const setChoosingId = (takeId: string | undefined): void => {
+    const among = logbook().state.log?.takes;
+    setChoosing(takeId !== undefined && among ? { takeId, among } : undefined);
+  };
   const { bottom } = useSafeAreaInsets();
   return (
     <FlashList

@@ -6,6 +6,7 @@ import { Text } from '@/components/text';
 import { RATINGS, type Rating } from '@/domain/records';
 import { RATING_NAMES } from '@/domain/wording';
 import { useLogbook } from '@/store/hooks';
+import { useIsLargeText } from '@/theme/layout';
 import { space, TARGET } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 
@@ -16,6 +17,7 @@ function Total({ rating }: { rating: Rating }): ReactElement {
 
 export function TotalsBar({ newestTake, onNote }: { newestTake?: number; onNote: () => void }): ReactElement {
   const styles = useStyles();
+  const largeText = useIsLargeText();
   return (
     <View style={styles.bar}>
       <View testID="totals" style={styles.totals}>
@@ -24,7 +26,12 @@ export function TotalsBar({ newestTake, onNote }: { newestTake?: number; onNote:
         ))}
       </View>
       {newestTake !== undefined && (
-        <FlatButton name={`Note, T${newestTake}`} words="Note" icon="pencil" onPress={onNote} />
+        <FlatButton
+          name={`Note, T${newestTake}`}
+          words={largeText ? 'Note' : `Note T${newestTake}`}
+          icon="pencil"
+          onPress={onNote}
+        />
       )}
     </View>
   );

@@ -2,7 +2,6 @@ export interface KeyColors {
   top: string;
   bottom: string;
   lip: string;
-  text: string;
 }
 
 const INK = '#121211';
@@ -16,14 +15,15 @@ const shared = {
   stripe: '#F3F2EE',
   selected: '#FF8443',
   onSelected: INK,
+  pressedRim: 'rgba(255, 132, 67, 0.35)',
   knob: '#FFFFFF',
   clear: 'transparent',
 };
 
 const colouredKeys = {
-  good: { top: '#7FD68C', bottom: '#5DBB6C', lip: '#2C6E38', text: INK },
-  circle: { top: '#FFD966', bottom: '#F5C542', lip: '#99730F', text: INK },
-  action: { top: '#FF9A52', bottom: '#FF8443', lip: '#A8430B', text: INK },
+  good: { top: '#7FD68C', bottom: '#5DBB6C', lip: '#2C6E38' },
+  circle: { top: '#FFD966', bottom: '#F5C542', lip: '#99730F' },
+  action: { top: '#FF9A52', bottom: '#FF8443', lip: '#A8430B' },
 } satisfies Record<string, KeyColors>;
 
 // Only `text` reaches 7:1 on the slate's body and plain keys. The other inks go on panels and cards.
@@ -37,7 +37,7 @@ export const light = {
   recess: 'rgba(0, 0, 0, 0.25)',
   panel: '#F7F6F2',
   card: '#FFFFFF',
-  pressed: '#EEECE6',
+  pressed: '#FFF4E5',
   divider: '#D9D6CF',
   track: '#8A877F',
   scrim: 'rgba(20, 18, 15, 0.45)',
@@ -50,7 +50,7 @@ export const light = {
   toast: '#1C1B18',
   toastPressed: '#3A3936',
   onToast: '#F3F2EE',
-  keys: { ...colouredKeys, plain: { top: '#F7F6F2', bottom: '#E0DDD6', lip: '#8A877F', text: '#1C1B18' } },
+  keys: { ...colouredKeys, plain: { top: '#F7F6F2', bottom: '#E0DDD6', lip: '#8A877F' } },
 };
 
 export type Palette = typeof light;
@@ -65,7 +65,7 @@ export const dark: Palette = {
   recess: 'rgba(0, 0, 0, 0.6)',
   panel: '#151514',
   card: '#232321',
-  pressed: '#2C2B28',
+  pressed: '#33210F',
   divider: '#35342F',
   track: '#7C7A73',
   scrim: 'rgba(0, 0, 0, 0.55)',
@@ -78,7 +78,7 @@ export const dark: Palette = {
   toast: '#F3F2EE',
   toastPressed: '#D5D2CA',
   onToast: '#1C1B18',
-  keys: { ...colouredKeys, plain: { top: '#4F4E4A', bottom: '#3A3936', lip: '#0E0E0D', text: '#F3F2EE' } },
+  keys: { ...colouredKeys, plain: { top: '#4F4E4A', bottom: '#3A3936', lip: '#0E0E0D' } },
 };
 
 export const INKS = [

@@ -5,6 +5,7 @@ import { MONO_ADVANCE } from './type';
 
 const LARGEST = { dots: 58, mono: 44 } as const;
 const SMALLEST_DOTS = 26;
+const SMALLEST_UNWRAPPED = 15;
 const SMALLEST = 8;
 const LEADING = 1.15;
 
@@ -28,7 +29,8 @@ export function fitReadout(text: string, face: ReadoutFace, width: number, heigh
     // A wrapped line may end short by its widest character.
     return Math.ceil((ems * size) / Math.max(width - (size * ems) / [...text].length, 1));
   };
-  let size: number = LARGEST[face];
+  const onOneLine = Math.min(Math.floor(width / ems), LARGEST[face]);
+  let size = onOneLine >= SMALLEST_UNWRAPPED ? onOneLine : SMALLEST_DOTS;
   while (size > SMALLEST && linesAt(size) * size * LEADING > height) size--;
   const lines = linesAt(size);
   // Small or wrapped dots are hard to read, and Doto has only Latin letters.

@@ -43,7 +43,7 @@ export function ProjectCard({ project, index, isLast, handle, onRename }: Projec
     <Card>
       <Row testID="project-row" title={name} end={<UnsavedBadge id={project.id} />} beside={handle} />
       <View style={styles.actions}>
-        <FlatButton name={`Rename, ${name}`} words="Rename" onPress={() => onRename(project)} />
+        <FlatButton name={`Rename, ${name}`} words="Rename" ink="text" onPress={() => onRename(project)} />
         <FlatButton
           name={`Delete, ${name}`}
           words="Delete"

@@ -27,7 +27,7 @@ export function Conflict({ name, matches, effect, value, onChange }: ConflictPro
       <Text kind="tag" ink="action">{`Matches ${matches}`}</Text>
       <Choice name={name} options={OPTIONS} value={value} onChange={onChange} />
       <Text kind="detail" ink="secondary">
-        {`Merging adds ${counted(effect.adds, 'take')} and changes ${effect.changes}.`}
+        {`Merge would add ${counted(effect.adds, 'take')} and change ${counted(effect.changes, 'take')}.`}
       </Text>
     </View>
   );

@@ -44,7 +44,7 @@ function Review({
     effect,
   }: ReviewedDay): ReactElement => (
     <>
-      <Row title={dayName(record)} detail={`${dayDetail(record)}, ${counted(dayTakes.length, 'take')}`} />
+      <Row title={dayName(record)} detail={dayDetail(record)} value={counted(dayTakes.length, 'take')} />
       {held && choices.project === 'merge' && (
         <Conflict
           name={dayName(record)}

@@ -64,7 +64,8 @@ export function ProjectScreen(): ReactElement {
           <Row
             testID="day-row"
             title={dayName(day)}
-            detail={`${dayDetail(day)}, ${counted(takeCount(library.stats, [day]), 'take')}`}
+            detail={dayDetail(day)}
+            value={counted(takeCount(library.stats, [day]), 'take')}
             end={<UnsavedBadge id={day.id} />}
             onPress={() => openSlate(day.id)}
             beside={

@@ -21,7 +21,7 @@ import { ViewerLink } from './viewer-link';
 const THEMES: readonly Option<Settings['theme']>[] = [
   { value: 'light', name: 'Light', icon: 'white-balance-sunny' },
   { value: 'dark', name: 'Dark', icon: 'weather-night' },
-  { value: 'system', name: 'System', icon: 'theme-light-dark' },
+  { value: 'system', name: 'System', icon: 'cellphone' },
 ];
 
 function saveSettings(edit: Partial<Settings>): void {

@@ -44,5 +44,5 @@ export function NotePanel({ take, onClose }: { take: Take; onClose: () => void }
 const styles = StyleSheet.create({
   phrases: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   phrase: { flexGrow: 1, flexBasis: '21%' },
-  words: { textAlign: 'center' },
+  words: { paddingHorizontal: space.s, textAlign: 'center' },
 });
