@@ -130,7 +130,10 @@ export class App {
   }
 
   /** From a project's screen. */
-  async export(action: 'Export project file' | 'Export report', day?: string): Promise<{ name: string; text: string }> {
+  async export(
+    action: 'Export project file' | 'Export report',
+    day?: string,
+  ): Promise<{ name: string; text: string }> {
     await this.tap(action);
     if (day) await this.option(day).click();
     const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap('Share')]);
@@ -142,7 +145,9 @@ export class App {
   async pick(file: { name: string; text: string | Buffer } | string): Promise<void> {
     await this.tap('Menu');
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap('Import')]);
-    await chooser.setFiles(typeof file === 'string' ? file : { name: file.name, mimeType: '', buffer: Buffer.from(file.text) });
+    await chooser.setFiles(
+      typeof file === 'string' ? file : { name: file.name, mimeType: '', buffer: Buffer.from(file.text) },
+    );
   }
 
   async import(file: Parameters<App['pick']>[0]): Promise<void> {
@@ -151,14 +156,17 @@ export class App {
   }
 
   async expectSlate(values: Partial<Record<Cell, string>>): Promise<void> {
-    for (const [cell, value] of Object.entries(values)) await expect(this.shown(`slate-${cell}`)).toHaveText(value);
+    for (const [cell, value] of Object.entries(values))
+      await expect(this.shown(`slate-${cell}`)).toHaveText(value);
   }
 
   /** The rows' accessible names from the top of the screen down. The list reuses rows, so page order is no guide. */
   async expectRows(names: string[]): Promise<void> {
     const read = (): Promise<(string | null)[]> =>
       this.rows.evaluateAll((rows) =>
-        rows.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top).map((row) => row.ariaLabel),
+        rows
+          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+          .map((row) => row.ariaLabel),
       );
     await expect.poll(read).toEqual(names);
   }

@@ -1,0 +1,67 @@
+import { App } from './support/app';
+import { expect, test } from './support/test';
+
+test('a browser offers the viewer and both stores, and says when it is offline', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.tap('Menu', 'Settings');
+  await page.evaluate(() => {
+    window.opened = [];
+    window.open = (url) => (window.opened.push(url), {});
+  });
+  await app.tap('Open Take Log Viewer', 'Get Take Log Viewer, From the App Store');
+  await context.setOffline(true);
+  await app.tap('Get Take Log Viewer, From Google Play');
+  await expect(app.toast).toContainText('No connection');
+  expect(await page.evaluate(() => window.opened)).toEqual([
+    'takelog-viewer://',
+    'https://apps.apple.com/us/search?term=Take%20Log%20Viewer',
+  ]);
+});
+
+test('the theme follows the system live until one is chosen', async ({ app, page }) => {
+  await app.tap('Menu', 'Settings');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(21, 21, 20)');
+  await app.option('Light').click();
+  await app.restart();
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(247, 246, 242)');
+});
+
+test('projects reorder by handle and by button', async ({ app, page }) => {
+  for (const name of ['P1', 'P2']) await app.createProject(name);
+  await app.tap('Menu', 'Edit Projects');
+  await app.shown('drag-handle').first().hover();
+  await page.mouse.down();
+  await app.settle();
+  await page.mouse.move(350, 300, { steps: 20 });
+  await app.settle();
+  await page.mouse.up();
+  await app.tap('Move up, P1', 'Move down, P1');
+  await app.goHome();
+  await expect(app.shown('project-row')).toHaveText([/P2/, /P1/]);
+});
+
+test('a day is deleted after a question that counts its takes, and its link offers a way back', async ({
+  app,
+  page,
+}) => {
+  await app.startShoot();
+  const link = page.url();
+  await app.tap('Good', 'Back', 'Edit Day 1', 'Delete');
+  await expect(app.text('its 1 take')).toBeVisible();
+  await app.confirm('Delete');
+  await app.settle();
+  await page.goto(link);
+  await app.tap('Back to Projects');
+  await expect(app.shown('project-row')).toContainText('0 days');
+});
+
+test('a second tab says why it cannot open the log', async ({ app, context }) => {
+  await app.createProject('Short A');
+  const second = new App(await context.newPage());
+  await second.page.goto('/');
+  await expect(second.text('open in another tab')).toBeVisible();
+});
