@@ -1,7 +1,9 @@
 // Stand-ins for the native side. The screens, the router, the store and SQLite are real.
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -29,7 +31,7 @@ jest.mock('expo-font', () => ({
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
-  const extra = { viewer: require('@/domain/viewer').readViewer({}) };
+  const extra = { viewer: jest.requireActual('@/domain/viewer').readViewer({}) };
   return {
     ...actual,
     __esModule: true,

@@ -1,5 +1,5 @@
 import { Device } from '@testing/device';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readCardFile } from '@/domain/camera-file-names';
 import { liveCounter } from '@/domain/counters';

@@ -1,5 +1,5 @@
 import { Device } from '@testing/device';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { assertValid } from '@/domain/change';
 import { ownCounter, showingLiveCounter } from '@/domain/counters';

@@ -1,23 +1,16 @@
 import { createServer } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-import {
-  act,
-  announcements,
-  button,
-  fireEvent,
-  screen,
-  setAppState,
-  startApp,
-  tap,
-  waitFor,
-} from '@testing/phone';
+import { announcements, button, fireEvent, screen, setAppState, settle, startApp, tap } from '@testing/phone';
 import { fetch } from 'expo/fetch';
 import Constants from 'expo-constants';
 import { getNetworkStateAsync } from 'expo-network';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 
-jest.mock('expo/fetch', () => ({ fetch: jest.fn(require('@testing/loopback-fetch').loopbackFetch) }));
+jest.mock('expo/fetch', () => ({
+  fetch: jest.fn(jest.requireActual('@testing/loopback-fetch').loopbackFetch),
+}));
 
 const VIEWER = 'takelog-viewer://';
 const STORE = Platform.OS === 'ios' ? 'the App Store' : 'Google Play';
@@ -25,12 +18,29 @@ const STORE = Platform.OS === 'ios' ? 'the App Store' : 'Google Play';
 let server, storeUrl, answer, requests, db, stored;
 
 const row = () => screen.getByTestId('viewer-link');
-const press = (element = row()) => act(async () => fireEvent.press(element));
-const pause = (milliseconds) => act(() => new Promise((resolve) => setTimeout(resolve, milliseconds)));
-const opened = () => waitFor(() => expect(openBrowserAsync.mock.calls).toEqual([[storeUrl]]));
 
-async function toastSays(words, timeout = 3000) {
-  await waitFor(() => expect(screen.getByTestId('toast')).toHaveTextContent(words), { timeout });
+async function press(element = row()) {
+  fireEvent.press(element);
+  await settle(0);
+}
+
+/** The app's clock stands still while the real sockets get their turns. */
+async function eventually(check) {
+  for (let turnsLeft = 500; ; turnsLeft--) {
+    await sleep(5);
+    await settle(0);
+    try {
+      return check();
+    } catch (error) {
+      if (turnsLeft === 0) throw error;
+    }
+  }
+}
+
+const opened = () => eventually(() => expect(openBrowserAsync.mock.calls).toEqual([[storeUrl]]));
+
+async function toastSays(words) {
+  await eventually(() => expect(screen.getByTestId('toast')).toHaveTextContent(words));
   expect(announcements().at(-1)).toMatch(words);
 }
 
@@ -42,7 +52,6 @@ async function openSettings({ installed = false, online = true } = {}) {
   db = await startApp();
   stored = db.dump();
   await tap('Menu', 'Settings');
-  jest.useRealTimers();
 }
 
 beforeEach(async () => {
@@ -126,7 +135,7 @@ test.each([
   openBrowserAsync.mockImplementation(result);
   await openSettings();
   await press();
-  await waitFor(() => expect(Linking.openURL.mock.calls).toEqual([[storeUrl]]));
+  await eventually(() => expect(Linking.openURL.mock.calls).toEqual([[storeUrl]]));
   Linking.openURL.mockRejectedValue(new Error('No handler'));
   await press();
   await toastSays(/No browser could open/);
@@ -170,16 +179,17 @@ test('the connection is refused: a toast, and Open anyway skips the check', asyn
   expect(fetch).toHaveBeenCalledTimes(1);
 });
 
-test('the store hangs: the row is busy, ignores taps, and gives up', async () => {
+test('the store hangs: the row is busy, ignores taps, and gives up within 5 s', async () => {
   answer = 'hang';
   await openSettings();
 
   await press();
-  await waitFor(() => expect(requests).toHaveLength(1));
+  await eventually(() => expect(requests).toHaveLength(1));
   await press();
   expect(row()).toBeBusy();
   expect(fetch).toHaveBeenCalledTimes(1);
-  await toastSays(/didn’t answer/, 20_000);
+  await settle(4998);
+  await toastSays(/didn’t answer/);
   expect(row()).not.toBeBusy();
   expect(screen.getByTestId('toast')).toHaveTextContent(/RetryOpen anyway/);
 });
@@ -188,9 +198,9 @@ test('leaving Settings cancels the check, and nothing opens later', async () => 
   answer = 'hang';
   await openSettings();
   await press();
-  await waitFor(() => expect(requests).toHaveLength(1));
+  await eventually(() => expect(requests).toHaveLength(1));
   await press(button('Back'));
-  await waitFor(() => expect(requests[0].socket.destroyed).toBe(true));
-  await pause(100);
+  await eventually(() => expect(requests[0].socket.destroyed).toBe(true));
+  await settle(10_000);
   expect([openBrowserAsync.mock.calls, screen.queryByTestId('toast')]).toEqual([[], null]);
 });
