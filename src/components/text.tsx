@@ -21,9 +21,7 @@ export function Text({ kind = 'body', ink = 'text', style, ...props }: TextProps
   );
 }
 
-const useInks = themed(
-  (palette) =>
-    Object.fromEntries(
-      INKS.map((ink) => [ink, { color: palette[ink], flexShrink: 1, maxWidth: '100%' }]),
-    ) as Record<Ink, TextStyle>,
-);
+const useInks = themed((palette) => {
+  const inkStyle = (ink: Ink): TextStyle => ({ color: palette[ink], flexShrink: 1, maxWidth: '100%' });
+  return Object.fromEntries(INKS.map((ink) => [ink, inkStyle(ink)])) as Record<Ink, TextStyle>;
+});
