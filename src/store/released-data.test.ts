@@ -1,0 +1,44 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { Device } from '@testing/device';
+
+// One folder for each release that changed the schema or the format. Its files are never remade.
+const FIXTURES = join(__dirname, '../../testing/fixtures');
+
+const inIdOrder = (records) => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
+
+async function recordsOn({ book }) {
+  const { settings, projects, days } = book.state;
+  const takes = await book.takesOf([...days.keys()]);
+  return { settings, projects: inIdOrder(projects), days: inIdOrder(days.values()), takes: inIdOrder(takes) };
+}
+
+describe.each(readdirSync(FIXTURES))('what %s stored', (release) => {
+  const read = (name) => readFileSync(join(FIXTURES, release, name));
+  const expected = JSON.parse(read('records.json'));
+
+  test('its database opens with every field, and the slate carries on', async () => {
+    const device = await Device.start(undefined, read('take-log.db'));
+    expect(await recordsOn(device)).toEqual(expected);
+
+    for (const day of expected.days) {
+      const takes = expected.takes.filter(({ dayId }) => dayId === day.id);
+      expect(device.book.state.stats.get(day.id)?.takeCount ?? 0).toBe(takes.length);
+    }
+    await device.book.openDay(expected.days.find(({ unit }) => unit === 'Second unit').id);
+    expect(device.log().fileLabel).toBe('A002C004');
+    expect((await device.stored()).takes).toHaveLength(expected.takes.length + 1);
+  });
+
+  test('its project file imports with every field', async () => {
+    const device = await Device.start();
+    await device.import(read('night-swim.takelog').toString());
+    const { projects, days, takes } = await recordsOn(device);
+    expect(projects).toEqual(expected.projects.filter(({ name }) => name === 'Night Swim'));
+    expect(takes).toEqual(expected.takes);
+    // A day with no counter of its own is exported with the one that it follows.
+    const followed = { filePrefix: 'A002C', fileNextNumber: 4, filePadding: 3 };
+    expect(days).toEqual(expected.days.map((day) => (day.counters.length > 0 ? day : { ...day, ...followed })));
+  });
+});
