@@ -161,13 +161,15 @@ export class App {
   }
 
   /** The rows' accessible names from the top of the screen down. The list reuses rows, so page order is no guide. */
+  rowNames(): Promise<(string | null)[]> {
+    return this.rows.evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.ariaLabel),
+    );
+  }
+
   async expectRows(names: string[]): Promise<void> {
-    const read = (): Promise<(string | null)[]> =>
-      this.rows.evaluateAll((rows) =>
-        rows
-          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-          .map((row) => row.ariaLabel),
-      );
-    await expect.poll(read).toEqual(names);
+    await expect.poll(() => this.rowNames()).toEqual(names);
   }
 }

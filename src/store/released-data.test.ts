@@ -39,6 +39,8 @@ describe.each(readdirSync(FIXTURES))('what %s stored', (release) => {
     expect(takes).toEqual(expected.takes);
     // A day with no counter of its own is exported with the one that it follows.
     const followed = { filePrefix: 'A002C', fileNextNumber: 4, filePadding: 3 };
-    expect(days).toEqual(expected.days.map((day) => (day.counters.length > 0 ? day : { ...day, ...followed })));
+    expect(days).toEqual(
+      expected.days.map((day) => (day.counters.length > 0 ? day : { ...day, ...followed })),
+    );
   });
 });
