@@ -45,7 +45,7 @@ function changeDays(days: Library['days'], change: Change): Library['days'] {
 function changeStats(stats: Library['stats'], log: DayLog, change: Change): Library['stats'] {
   return new Map(stats).set(log.dayId, {
     takeCount: log.takes.length,
-    lastLoggedAt: log.takes[0]?.loggedAt,
+    lastLoggedAt: log.takes[0]?.loggedAt ?? '',
     lastEditedAt: latest([
       stats.get(log.dayId)?.lastEditedAt,
       ...(change.takes ?? []).map((take) => take.updatedAt),

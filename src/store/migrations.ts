@@ -76,6 +76,27 @@ export const MIGRATIONS: readonly string[] = [
     deviceId TEXT NOT NULL
   ) STRICT;
   `,
+  // Each day keeps its own figures, so that a launch reads no takes. A take never changes its day.
+  `
+  ALTER TABLE shoot_days ADD COLUMN takeCount INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE shoot_days ADD COLUMN lastLoggedAt TEXT NOT NULL DEFAULT '';
+  ALTER TABLE shoot_days ADD COLUMN lastEditedAt TEXT NOT NULL DEFAULT '';
+  UPDATE shoot_days SET (takeCount, lastLoggedAt, lastEditedAt) = (
+    SELECT count(*), ifnull(max(loggedAt), ''), ifnull(max(updatedAt), '')
+    FROM takes WHERE dayId = shoot_days.id);
+
+  CREATE TRIGGER take_added AFTER INSERT ON takes BEGIN
+    UPDATE shoot_days SET takeCount = takeCount + 1, lastLoggedAt = max(lastLoggedAt, new.loggedAt),
+      lastEditedAt = max(lastEditedAt, new.updatedAt) WHERE id = new.dayId;
+  END;
+  CREATE TRIGGER take_edited AFTER UPDATE ON takes BEGIN
+    UPDATE shoot_days SET lastEditedAt = new.updatedAt WHERE id = new.dayId AND lastEditedAt < new.updatedAt;
+  END;
+  CREATE TRIGGER take_removed AFTER DELETE ON takes BEGIN
+    UPDATE shoot_days SET takeCount = takeCount - 1,
+      lastLoggedAt = (SELECT ifnull(max(loggedAt), '') FROM takes WHERE dayId = old.dayId) WHERE id = old.dayId;
+  END;
+  `,
 ];
 
 export class NewerDatabaseError extends Error {}

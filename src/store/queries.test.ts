@@ -35,7 +35,7 @@ test('look-ups see the project’s other days, and no other project', async () =
   expect(await phone.book.query((db) => selectCameraHasRolled(db, phone.slate.day))).toBe(false);
 });
 
-test('no screen’s query reads the takes table without an index', async () => {
+test('a launch reads no takes, and no screen’s query reads them without an index', async () => {
   const phone = await Device.shooting();
   await phone.book.flush();
   const steps = [];
@@ -45,12 +45,13 @@ test('no screen’s query reads the takes table without an index', async () => {
   };
   const { day } = phone.slate;
   await selectLibrary(explaining);
+  expect(steps.filter((step) => /\btakes\b/.test(step))).toEqual([]);
   await selectTakes(explaining, 'dayId', [day.id]);
   await selectTakes(explaining, 'id', ['t']);
   await selectOtherDays(explaining, { ...day, label: 'C1', card: 1 });
   await selectCameraHasRolled(explaining, day);
   await selectClashesElsewhere(explaining, day.projectId, day.id);
   const onTakes = steps.filter((step) => /^(SCAN|SEARCH) (takes|own)\b/.test(step));
-  expect(onTakes).toHaveLength(8);
-  expect(onTakes.filter((step) => !/^SEARCH .* INDEX|COVERING INDEX/.test(step))).toEqual([]);
+  expect(onTakes).toHaveLength(7);
+  expect(onTakes.filter((step) => !/^SEARCH .* INDEX/.test(step))).toEqual([]);
 });

@@ -7,10 +7,11 @@ import type { Database } from '@/platform/sqlite';
 
 import { daysTable, projectsTable, settingsTable, takesTable } from './tables';
 
+/** The times are blank until the day has a take. */
 export interface DayStats {
   takeCount: number;
-  lastLoggedAt?: string;
-  lastEditedAt?: string;
+  lastLoggedAt: string;
+  lastEditedAt: string;
 }
 
 async function selectJson<T>(db: Database, sql: string, ...params: (string | number)[]): Promise<T> {
@@ -18,10 +19,8 @@ async function selectJson<T>(db: Database, sql: string, ...params: (string | num
   return JSON.parse(row?.json ?? 'null') as T;
 }
 
-const STATS = `SELECT json_group_array(json_array(dayId, json_object(
-    'takeCount', takeCount, 'lastLoggedAt', lastLoggedAt, 'lastEditedAt', lastEditedAt)))
-  FROM (SELECT dayId, count(*) AS takeCount, max(loggedAt) AS lastLoggedAt, max(updatedAt) AS lastEditedAt
-    FROM takes GROUP BY dayId)`;
+const STATS = `SELECT json_group_array(json_array(id, json_object(
+    'takeCount', takeCount, 'lastLoggedAt', lastLoggedAt, 'lastEditedAt', lastEditedAt))) FROM shoot_days`;
 
 export type StoredLibrary = [Settings[], Project[], Day[], [dayId: string, DayStats][]];
 

@@ -24,7 +24,16 @@ describe.each(readdirSync(FIXTURES))('what %s stored', (release) => {
 
     for (const day of expected.days) {
       const takes = expected.takes.filter(({ dayId }) => dayId === day.id);
-      expect(device.book.state.stats.get(day.id)?.takeCount ?? 0).toBe(takes.length);
+      const latest = (stamp) =>
+        takes
+          .map((take) => take[stamp])
+          .sort()
+          .at(-1) ?? '';
+      expect(device.book.state.stats.get(day.id)).toEqual({
+        takeCount: takes.length,
+        lastLoggedAt: latest('loggedAt'),
+        lastEditedAt: latest('updatedAt'),
+      });
     }
     await device.book.openDay(expected.days.find(({ unit }) => unit === 'Second unit').id);
     expect(device.log().fileLabel).toBe('A002C004');

@@ -160,8 +160,17 @@ test('whatever happens on set, every stored label matches the card', () =>
       for (const [name, size, camera] of events) await EVENTS[name](set, size, camera);
 
       expect(phone.book.state.log.index).toEqual(new TakeIndex(phone.slate.takes));
-      const { takes } = await phone.stored();
+      const { takes, shoot_days } = await phone.stored();
       expect(new Map(takes.map(({ id, fileLabel }) => [id, fileLabel]))).toEqual(set.files);
+      for (const day of shoot_days) {
+        const own = takes.filter(({ dayId }) => dayId === day.id);
+        const newest = own
+          .map(({ loggedAt }) => loggedAt)
+          .sort()
+          .at(-1);
+        expect(day).toMatchObject({ takeCount: own.length, lastLoggedAt: newest ?? '' });
+        expect(own.filter(({ updatedAt }) => updatedAt > day.lastEditedAt)).toEqual([]);
+      }
       phone.db.close();
     }),
     { seed: 1403, numRuns: 60 },
