@@ -33,6 +33,18 @@
       #root {
         display: flex;
       }
+      /* Shows while a slow device is still loading the scripts. */
+      #root:empty::before {
+        content: 'Opening Take Log…';
+        margin: auto;
+        font-family: system-ui, sans-serif;
+        animation: appear 1ms 300ms backwards;
+      }
+      @keyframes appear {
+        from {
+          opacity: 0;
+        }
+      }
       /* A field's caret shows its focus, and a panel is not a control. */
       input:not([type='date']),
       textarea,

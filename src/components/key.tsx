@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { liftPress } from '@/platform/lift-press';
 import type { KeyColors, Palette } from '@/theme/colors';
 import { verticalGradient } from '@/theme/gradient';
 import { motion, radius, space, TARGET } from '@/theme/metrics';
@@ -14,7 +15,13 @@ import { Text } from './text';
 export type KeyTone = keyof Palette['keys'];
 
 const LIP = 4;
-const SINKING = { transitionProperty: 'transform', transitionDuration: motion.keyMs } as const;
+const NO_PANNING = { touchAction: 'none' } as ViewStyle;
+
+const SINKING = { transitionProperty: 'transform', transitionDuration: `${motion.keyMs}ms` } as const;
+// A key rises at once, as the frame after a press belongs to what the press did.
+const RISING = { ...SINKING, transitionDuration: '0ms' } as const;
+// A browser runs the transition by itself.
+const Face = Platform.OS === 'web' ? (View as unknown as typeof Animated.View) : Animated.View;
 
 export interface KeyProps {
   /** The accessible name. */
@@ -24,6 +31,8 @@ export interface KeyProps {
   /** `left` and `right` are the two halves of a rocker. */
   shape?: 'key' | 'round' | 'left' | 'right';
   disabled?: boolean;
+  /** The key never scrolls, so any touch that ends on it is a press. */
+  fixed?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -35,6 +44,7 @@ export function Key({
   tone = 'plain',
   shape = 'key',
   disabled = false,
+  fixed = false,
   style,
   children,
 }: KeyProps): ReactElement {
@@ -47,23 +57,23 @@ export function Key({
       role="button"
       aria-label={name}
       disabled={disabled}
-      onPress={onPress}
+      {...(fixed ? liftPress(onPress) : { onPress })}
       {...INSTANT_PRESS}
-      style={[styles.frame, style]}>
+      style={[styles.frame, fixed && NO_PANNING, style]}>
       {({ pressed }) => (
         <>
           {!disabled && <View style={[styles.lip, styles[shape], lips[tone]]} />}
-          <Animated.View
+          <Face
             style={[
               styles.face,
               styles[shape],
               disabled ? styles.flat : faces[tone],
-              !still && SINKING,
+              pressed && !still ? SINKING : RISING,
               { transform: [{ translateY: disabled || (pressed && !still) ? LIP : 0 }] },
               pressed && still && styles.shaded,
             ]}>
             {children}
-          </Animated.View>
+          </Face>
         </>
       )}
     </Pressable>

@@ -17,12 +17,20 @@ export function projectRoute(projectId: string): Href {
   return `/project/${toSegment(projectId)}`;
 }
 
-export function openSlate(dayId: string): void {
-  // The takes load while the screen mounts. The slate asks again, and shows a failure.
-  logbook()
-    .openDay(dayId)
-    .catch(() => {});
-  router.navigate(`/day/${toSegment(dayId)}`);
+/** Props for a row that opens a day. Its takes load while the finger is still down. */
+export function slateLink(dayId: string): { onPressIn: () => void; onPress: () => void } {
+  // The slate asks again, and shows a failure.
+  const load = (): void =>
+    void logbook()
+      .openDay(dayId)
+      .catch(() => {});
+  return {
+    onPressIn: load,
+    onPress: () => {
+      load();
+      router.navigate(`/day/${toSegment(dayId)}`);
+    },
+  };
 }
 
 /** `parent` is where to go when a link opened this screen with nothing behind it. */

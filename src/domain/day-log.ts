@@ -20,6 +20,11 @@ function isFreshTap(take: Take, newest: Take | undefined): boolean {
   return newest === undefined || take.loggedAt > newest.loggedAt;
 }
 
+/** Those of `takes` that are newer than all of `earlier`, which is newest first. */
+export function loggedSince(earlier: readonly Take[], takes: readonly Take[]): Take[] {
+  return takes.filter((take) => isFreshTap(take, earlier[0]));
+}
+
 export function applyToLog(log: DayLog, change: Change): DayLog {
   const written = change.takes?.filter((take) => take.dayId === log.dayId) ?? [];
   const removed = new Set(change.removedTakes);

@@ -1,5 +1,6 @@
 import { dismissToast, isShowing, showToast, type Toast } from '@/components/toast';
 import type { Change } from '@/domain/change';
+import { liveCounter } from '@/domain/counters';
 import { formatLabel } from '@/domain/file-label';
 import { logTake } from '@/domain/logging';
 import type { FileCount, Rating, Take } from '@/domain/records';
@@ -41,11 +42,8 @@ export function log(rating: Rating): void {
 
 export function nudge(by: 1 | -1): void {
   act((slate, now) => nudgeFile(slate, by, now));
-  const day = logbook().slate?.day;
-  if (day)
-    announce(
-      `Next file ${formatLabel({ prefix: day.filePrefix, number: day.fileNextNumber, padding: day.filePadding })}`,
-    );
+  const { slate } = logbook();
+  if (slate) announce(`Next file ${formatLabel(liveCounter(slate.day, slate.days))}`);
 }
 
 /** `original` is the take as its editor opened. */

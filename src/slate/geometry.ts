@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWide } from '@/theme/layout';
-import { space } from '@/theme/metrics';
+import { space, TARGET } from '@/theme/metrics';
 
 /** Sizes come from the window alone, so the rating keys never move whatever appears. */
 export interface Geometry {
@@ -15,6 +15,8 @@ export interface Geometry {
   readoutRow: number;
   ratingHeight: number;
   listWidth: number;
+  /** Enough takes to fill the list. */
+  rowsInView: number;
 }
 
 function between(least: number, value: number, most: number): number {
@@ -37,5 +39,6 @@ export function useGeometry(): Geometry {
     readoutRow: between(64, height * (wide ? 0.2 : 0.115), wide ? 110 : 96),
     ratingHeight: between(80, height * (wide ? 0.22 : 0.145), wide ? 160 : 120),
     listWidth: wide ? window.width / 2 - insets.right : width,
+    rowsInView: Math.ceil((wide ? height : height / 2) / TARGET),
   };
 }

@@ -77,7 +77,13 @@ export function RatingKeys({ height, onLog }: { height: number; onLog: () => voi
           onLog();
         };
         return (
-          <Key key={rating} name={RATING_NAMES[rating]} tone={tone} onPress={press} style={styles.share}>
+          <Key
+            key={rating}
+            fixed
+            name={RATING_NAMES[rating]}
+            tone={tone}
+            onPress={press}
+            style={styles.share}>
             <Icon name={RATING_ICONS[rating]} size="large" ink={keyInk(tone)} />
             <Text kind="keyLarge" ink={keyInk(tone)}>
               {RATING_NAMES[rating]}

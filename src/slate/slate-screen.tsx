@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { Covered } from '@/components/covered';
 import { useRouteId } from '@/components/navigation';
+import { Waiting } from '@/components/waiting';
 import { StayAwake } from '@/platform/stay-awake';
 import { MissingScreen } from '@/screens/trouble/missing-screen';
 import { useLogbook } from '@/store/hooks';
@@ -12,7 +13,7 @@ import { daysOf } from '@/store/library';
 import { SlatePanel, type OpenPanel } from './panels/slate-panel';
 import { SlateView } from './slate-view';
 
-export function SlateScreen(): ReactElement | null {
+export function SlateScreen(): ReactElement {
   const dayId = useRouteId();
   const days = useLogbook((state) => state.days);
   const log = useLogbook((state) => (state.log?.dayId === dayId ? state.log : undefined));
@@ -25,7 +26,7 @@ export function SlateScreen(): ReactElement | null {
   const day = days.get(dayId);
   if (!day) return <MissingScreen what="day" />;
   // No key shows until the day is loaded, so no tap is ever dropped.
-  if (!log) return null;
+  if (!log) return <Waiting name="Opening the day" />;
 
   const slate = { day, days: daysOf(days, day.projectId), takes: log.takes };
   return (

@@ -34,7 +34,8 @@ interface SlateViewProps {
 export function SlateView({ slate, index, onOpen }: SlateViewProps): ReactElement {
   const styles = useStyles();
   const { day, days, takes } = slate;
-  const { wide, barOverList, margin, gap, readoutWidth, readoutRow, ratingHeight, listWidth } = useGeometry();
+  const { wide, barOverList, margin, gap, readoutWidth, readoutRow, ratingHeight, listWidth, rowsInView } =
+    useGeometry();
   const insets = useSafeAreaInsets();
   const list = useRef<TakeListRef>(null);
   const otherDays = useOtherDays(slate);
@@ -43,10 +44,9 @@ export function SlateView({ slate, index, onOpen }: SlateViewProps): ReactElemen
   const warnings = fileWarnings(slate, index, otherDays);
   const offers = takeOffers(slate, index, otherDays);
 
-  const showTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
   const hasOffer = offers.length > 0;
   useEffect(() => {
-    if (hasOffer) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (hasOffer) list.current?.showTop();
   }, [hasOffer]);
   useEffect(() => () => useToasts.setState({ ceiling: undefined }), []);
 
@@ -79,20 +79,21 @@ export function SlateView({ slate, index, onOpen }: SlateViewProps): ReactElemen
           onOpen={onOpen}
         />
         <SetupKeys scene={day.currentScene} shot={day.currentShot} onOpen={onOpen} />
-        <RatingKeys height={ratingHeight} onLog={showTop} />
+        <RatingKeys height={ratingHeight} onLog={() => list.current?.showTop()} />
       </View>
       <View style={styles.fill}>
         {barOverList && <View style={{ paddingRight: margin, paddingBottom: gap }}>{topBar}</View>}
         <View
           style={styles.sheet}
           onLayout={({ nativeEvent }) => useToasts.setState({ ceiling: nativeEvent.layout.height })}>
-          <TotalsBar newestTake={takes[0]?.takeNumber} onNote={() => onOpen('note')} />
+          <TotalsBar onNote={() => onOpen('note')} />
           <TakeList
             ref={list}
             takes={takes}
             clashesElsewhere={clashesElsewhere}
             width={listWidth}
-            header={<Notices offers={offers} warnings={warnings} onOpen={onOpen} />}
+            rowsInView={rowsInView}
+            notices={<Notices offers={offers} warnings={warnings} onOpen={onOpen} />}
             onEdit={onOpen}
           />
         </View>

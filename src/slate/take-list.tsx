@@ -1,77 +1,125 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useDeferredValue,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NO_SCROLL_ANCHOR } from '@/components/card-list';
 import { Text } from '@/components/text';
 import { ToastClearance } from '@/components/toast-host';
+import { loggedSince } from '@/domain/day-log';
 import type { Take } from '@/domain/records';
 import { useLogbook } from '@/store/hooks';
-import { logbook } from '@/store/launch';
 import { space } from '@/theme/metrics';
 
 import { TakeRow } from './take-row';
+import { TakeSummary } from './take-summary';
 
-export type TakeListRef = FlashListRef<Take>;
+export interface TakeListRef {
+  showTop(): void;
+}
 
-interface TakeListProps {
+const NO_TAKES: readonly Take[] = [];
+
+// As a prop, a new header would make FlashList measure every row again.
+const HeaderContext = createContext<ReactNode>(null);
+
+function Header(): ReactNode {
+  return useContext(HeaderContext);
+}
+
+interface RowsProps {
   ref: Ref<TakeListRef>;
   takes: readonly Take[];
   clashesElsewhere: ReadonlySet<string>;
   width: number;
-  header: ReactElement;
+  showsCamera: boolean;
   onEdit: (take: Take) => void;
 }
 
-function NoTakes(): ReactElement {
-  return (
-    <Text ink="secondary" style={styles.empty}>
-      No takes yet
-    </Text>
-  );
-}
-
-export function TakeList({
-  ref,
-  takes,
-  clashesElsewhere,
-  width,
-  header,
-  onEdit,
-}: TakeListProps): ReactElement {
-  const showsCamera = useLogbook(({ log }) => (log?.index.cameraCount ?? 0) > 1);
+const Rows = memo(function Rows({ ref, takes, clashesElsewhere, ...row }: RowsProps): ReactElement {
   // The ratings on offer close by themselves as soon as any take changes.
-  const [choosing, setChoosing] = useState<{ takeId: string; among: readonly Take[] }>();
-  const choosingId = choosing?.among === takes ? choosing.takeId : undefined;
-  const setChoosingId = (takeId: string | undefined): void => {
-    const among = logbook().state.log?.takes;
-    setChoosing(takeId !== undefined && among ? { takeId, among } : undefined);
-  };
+  const [choosingId, setChoosingId] = useState<string>();
+  const [offeredAmong, setOfferedAmong] = useState(takes);
+  if (offeredAmong !== takes) {
+    setOfferedAmong(takes);
+    setChoosingId(undefined);
+  }
   const { bottom } = useSafeAreaInsets();
+  const list = useRef<FlashListRef<Take>>(null);
+  const scrolled = useRef(false);
+  useImperativeHandle(ref, () => ({
+    showTop: () => {
+      // Scrolling makes a browser lay the page out, even when nothing moves.
+      if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    },
+  }));
   return (
     <FlashList
-      ref={ref}
+      ref={list}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       testID="take-list"
       data={takes}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <TakeRow
+          {...row}
           take={item}
-          width={width}
-          showsCamera={showsCamera}
           clashesElsewhere={clashesElsewhere.has(item.id)}
           choosingRating={item.id === choosingId}
           onChooseRating={setChoosingId}
-          onEdit={onEdit}
         />
       )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={NoTakes}
+      ListHeaderComponent={Header}
       ListFooterComponent={ToastClearance}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={{ paddingBottom: bottom + space.l }}
     />
+  );
+});
+
+interface TakeListProps extends Omit<RowsProps, 'showsCamera'> {
+  rowsInView: number;
+  notices: ReactElement;
+}
+
+/** New takes show at once as plain summaries. The virtualised rows, which are slow to lay out, follow. */
+export function TakeList({ takes, rowsInView, notices, ...rows }: TakeListProps): ReactElement {
+  const showsCamera = useLogbook(({ log }) => (log?.index.cameraCount ?? 0) > 1);
+  const listed = useDeferredValue(takes, NO_TAKES);
+  const header = (
+    <>
+      {notices}
+      {loggedSince(listed, takes.slice(0, rowsInView)).map((take) => (
+        <TakeSummary
+          key={take.id}
+          take={take}
+          width={rows.width}
+          showsCamera={showsCamera}
+          clashesElsewhere={rows.clashesElsewhere.has(take.id)}
+        />
+      ))}
+      {takes.length + listed.length === 0 && (
+        <Text ink="secondary" style={styles.empty}>
+          No takes yet
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <HeaderContext value={header}>
+      <Rows {...rows} takes={listed} showsCamera={showsCamera} />
+    </HeaderContext>
   );
 }
 

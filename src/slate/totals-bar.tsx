@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FlatButton } from '@/components/row';
@@ -15,9 +15,23 @@ function Total({ rating }: { rating: Rating }): ReactElement {
   return <Text kind="key" ink="secondary">{`${RATING_NAMES[rating]} ${count}`}</Text>;
 }
 
-export function TotalsBar({ newestTake, onNote }: { newestTake?: number; onNote: () => void }): ReactElement {
-  const styles = useStyles();
+function NoteButton({ onPress }: { onPress: () => void }): ReactElement | null {
   const largeText = useIsLargeText();
+  // The new take and the counters are drawn first.
+  const newestTake = useDeferredValue(useLogbook(({ log }) => log?.takes[0]?.takeNumber));
+  if (newestTake === undefined) return null;
+  return (
+    <FlatButton
+      name={`Note, T${newestTake}`}
+      words={largeText ? 'Note' : `Note T${newestTake}`}
+      icon="pencil"
+      onPress={onPress}
+    />
+  );
+}
+
+export function TotalsBar({ onNote }: { onNote: () => void }): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.bar}>
       <View testID="totals" style={styles.totals}>
@@ -25,14 +39,7 @@ export function TotalsBar({ newestTake, onNote }: { newestTake?: number; onNote:
           <Total key={rating} rating={rating} />
         ))}
       </View>
-      {newestTake !== undefined && (
-        <FlatButton
-          name={`Note, T${newestTake}`}
-          words={largeText ? 'Note' : `Note T${newestTake}`}
-          icon="pencil"
-          onPress={onNote}
-        />
-      )}
+      <NoteButton onPress={onNote} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { Card, Section } from '@/components/card';
 import { CardList } from '@/components/card-list';
 import { IconKey, WordKey } from '@/components/key';
 import { Message } from '@/components/message';
-import { goBack, openSlate, useRouteId } from '@/components/navigation';
+import { goBack, slateLink, useRouteId } from '@/components/navigation';
 import { FlatButton, Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { compareDays } from '@/domain/order';
@@ -67,7 +67,7 @@ export function ProjectScreen(): ReactElement {
             detail={dayDetail(day)}
             value={counted(takeCount(library.stats, [day]), 'take')}
             end={<UnsavedBadge id={day.id} />}
-            onPress={() => openSlate(day.id)}
+            {...slateLink(day.id)}
             beside={
               <FlatButton
                 name={`Edit ${dayName(day)}`}

@@ -6,7 +6,7 @@ import { Card } from '@/components/card';
 import { CardList } from '@/components/card-list';
 import { IconKey, WordKey } from '@/components/key';
 import { Message } from '@/components/message';
-import { openSlate, projectRoute } from '@/components/navigation';
+import { projectRoute, slateLink } from '@/components/navigation';
 import { Panel } from '@/components/panel';
 import { Chevron, Row } from '@/components/row';
 import { Screen } from '@/components/screen';
@@ -50,7 +50,7 @@ function ContinueRow({ day, projectName }: { day: Day; projectName?: string }): 
         ink="action"
         detail={`${projectName}, ${dayName(day)}, ${position}`}
         end={<Chevron />}
-        onPress={() => openSlate(day.id)}
+        {...slateLink(day.id)}
       />
     </Card>
   );

@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { DialogHost } from '@/components/dialog';
 import { ICON_FONT } from '@/components/icon';
 import { ToastHost } from '@/components/toast-host';
+import { Waiting } from '@/components/waiting';
 import { onForegroundChange } from '@/platform/foreground';
 import { guardLeaving } from '@/platform/leave-guard';
 import { useLogbook } from '@/store/hooks';
@@ -54,7 +55,7 @@ function OpenApp(): ReactElement {
 }
 
 /** The splash stays until the fonts and the stored theme are in, so the wrong theme never shows. */
-export function RootLayout(): ReactElement | null {
+export function RootLayout(): ReactElement {
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
   const launch = useLaunch();
   const waiting = launch.status === 'opening' || !(fontsLoaded || fontError);
@@ -62,7 +63,7 @@ export function RootLayout(): ReactElement | null {
     if (!waiting) hideSplash();
   }, [waiting]);
 
-  if (waiting) return null;
+  if (waiting) return <Waiting name="Opening the log" />;
   if (launch.status === 'ready') return <OpenApp />;
   return (
     <ThemeProvider>

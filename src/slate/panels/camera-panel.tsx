@@ -10,6 +10,7 @@ import { sameCamera } from '@/domain/counters';
 import { formatLabel } from '@/domain/file-label';
 import { cameraForm } from '@/domain/forms';
 import { announce } from '@/platform/announce';
+import { useLogbook } from '@/store/hooks';
 import { logbook } from '@/store/launch';
 import { selectCameraHasRolled } from '@/store/queries';
 
@@ -17,7 +18,8 @@ import { act } from '../actions';
 import type { SlatePanelProps } from './slate-panel';
 
 export function CameraPanel({ slate, onClose }: SlatePanelProps): ReactElement {
-  const { day, takes } = slate;
+  const { day } = slate;
+  const rolledToday = useLogbook(({ log }) => log?.index.hasCamera(day.camera) ?? false);
   // Until the other days answer, assume that it has: a wrong rename would move its counter.
   const [rolledElsewhere, setRolledElsewhere] = useState(true);
   useEffect(() => {
@@ -25,7 +27,7 @@ export function CameraPanel({ slate, onClose }: SlatePanelProps): ReactElement {
       .query((db) => selectCameraHasRolled(db, day))
       .then(setRolledElsewhere, console.warn);
   }, [day]);
-  const hasRolled = rolledElsewhere || takes.some((take) => sameCamera(take.camera, day.camera));
+  const hasRolled = rolledToday || rolledElsewhere;
 
   // The camera changes when the panel closes, not on each keystroke.
   const form = useAutosaveForm(cameraForm, { camera: day.camera }, () => {});
