@@ -40,7 +40,7 @@ async function killDuring({ prepare, act, withinMs }) {
   ]);
 
   const profile = await launch();
-  const interrupted = (await profile.databaseFiles()).has('take-log.db-journal');
+  const interrupted = (await profile.databaseFiles()).get('take-log.db-journal')?.length > 0;
   console.log(`${info.title}: killed after ${delay.toFixed()} ms, ${interrupted ? 'in' : 'outside'} a write`);
   const reopened = await profile.openApp();
   await reopened.button('Menu').waitFor();
@@ -106,7 +106,7 @@ test('an import', async () => {
       await app.button('Apply').waitFor();
     },
     act: (app) => app.tap('Apply'),
-    withinMs: 1200,
+    withinMs: 600,
   });
   expectAllOrNothing(commits, [projects.length, shoot_days.length, takes.length], {
     before: [1, 1, 1],

@@ -105,7 +105,8 @@ export async function migrate(db: Database, migrations: readonly string[] = MIGR
   const version =
     (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (version > migrations.length) throw new NewerDatabaseError(`The log has schema version ${version}.`);
-  await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL');
+  // Emptying the journal needs no space. Deleting it is a write in a browser, which a full disk can refuse.
+  await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA journal_mode = TRUNCATE');
   for (const [index, sql] of migrations.entries()) {
     if (index >= version)
       await inTransaction(db, () => db.execAsync(`${sql}; PRAGMA user_version = ${index + 1}`));
