@@ -5,10 +5,13 @@ import { setupKey } from '../setups';
 import { dateName, dayName, RATING_NAMES, setupName } from '../wording';
 import type { Bundle } from './bundle';
 
+// The direction overrides are among them, as one left open would reverse the rest of its line.
+const CONTROLS = /[\p{Cc}\u2028-\u202e\u2066-\u2069]+/gu;
+
 /** One line, whatever was typed: breaks and control characters become spaces. */
 function line(...parts: (string | null)[]): string {
   return parts
-    .map((part) => (part ?? '').replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim())
+    .map((part) => (part ?? '').replace(CONTROLS, ' ').trim())
     .filter((part) => part !== '')
     .join(' — ');
 }
