@@ -1,3 +1,4 @@
+import { shootFile } from '../testing/shoots';
 import { App } from './support/app';
 import { expect, test } from './support/test';
 
@@ -59,9 +60,36 @@ test('a day is deleted after a question that counts its takes, and its link offe
   await expect(app.shown('project-row')).toContainText('0 days');
 });
 
-test('a second tab says why it cannot open the log', async ({ app, context }) => {
-  await app.createProject('Short A');
+test('a second tab waits for the first to close, then has all that it logged', async ({ app, context }) => {
+  await app.startShoot();
   const second = new App(await context.newPage());
   await second.page.goto('/');
   await expect(second.text('open in another tab')).toBeVisible();
+  await app.log('Good');
+  await app.settle();
+  await app.page.close();
+  await second.tap('Continue', 'Bad');
+  await second.restart();
+  await second.expectRows(['1 T2 BAD C0002', '1 T1 GOOD C0001']);
+});
+
+test('the stored theme is there before the app has loaded', async ({ app, page }) => {
+  await app.tap('Menu', 'Settings');
+  await app.option('Dark').click();
+  await page.route('**/*.js', (route) => route.abort());
+  await app.restart();
+  await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(21, 21, 20)');
+});
+
+test('a day added to a long project comes into view', async ({ app }) => {
+  await app.import(shootFile({ name: 'Feature', days: Array(40).fill(1), seed: 3 }));
+  await app.tap('Feature');
+  await app.addDay();
+  await expect(app.button('Day 41')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a launch that takes long shows progress', async ({ page }) => {
+  await page.route('**/*.ttf', () => {});
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(page.getByRole('progressbar', { name: 'Opening the log' })).toBeVisible();
 });

@@ -97,3 +97,45 @@ test('a small phone shows long values and the keys whole; landscape puts the lis
   await expect.poll(async () => (await app.rows.boundingBox()).x).toBeGreaterThan(400);
   await expect(app.button('Circle')).toBeInViewport({ ratio: 0.99 });
 });
+
+test('a take that shares its file with another day’s is marked', async ({ app }) => {
+  await app.tap('Good', 'Back');
+  await app.addDay();
+  await app.openDay('Day 2');
+  await app.tap('Previous file', 'Bad');
+  await app.expectRows(['1 T1 BAD A001C040, same file']);
+});
+
+test('a tap brings a scrolled list back to the new take', async ({ app, page }) => {
+  await app.log(...Array(12).fill('Bad'));
+  await app.row('1 T12 BAD A001C051').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(app.row('1 T1 BAD A001C040')).toBeInViewport();
+  await app.log('Good');
+  await expect(app.row('1 T13 GOOD A001C052')).toBeInViewport({ ratio: 0.9 });
+});
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a thumb logs once, even if it rolls, and not if it slides off the key', async ({
+    app,
+    page,
+    context,
+  }) => {
+    const devtools = await context.newCDPSession(page);
+    const { x, y } = await app.button('Good').boundingBox();
+    const press = async (drift, end = 'touchEnd') => {
+      const send = (type, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+      await send('touchStart', { x: x + 40, y: y + 20 });
+      if (drift) await send('touchMove', { x: x + 40, y: y + 20 + drift });
+      await send(end);
+    };
+    await press(0);
+    await press(40);
+    await press(300);
+    await press(0, 'touchCancel');
+    await app.settle();
+    await app.expectRows(['1 T2 GOOD A001C041', '1 T1 GOOD A001C040']);
+  });
+});

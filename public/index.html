@@ -51,6 +51,9 @@
       [tabindex='-1'] {
         outline: none;
       }
+      textarea {
+        field-sizing: content;
+      }
       #announcements {
         position: fixed;
         top: 0;

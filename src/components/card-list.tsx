@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/metrics';
@@ -17,10 +17,23 @@ interface CardListProps<T> {
   empty?: ReactElement;
 }
 
-/** A card of any length, which fills its parent and scrolls. */
+/** A card of any length, which fills its parent and scrolls. It brings a row that is added into view. */
 export function CardList<T>({ items, keyOf, renderRow, header, empty }: CardListProps<T>): ReactElement {
+  const list = useRef<FlashListRef<T>>(null);
+  const earlier = useRef(items);
+  useEffect(() => {
+    if (items.length === earlier.current.length + 1) {
+      const known = new Set(earlier.current.map(keyOf));
+      void list.current?.scrollToIndex({
+        index: items.findIndex((item) => !known.has(keyOf(item))),
+        viewPosition: 0.5,
+      });
+    }
+    earlier.current = items;
+  }, [items, keyOf]);
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { flushTyping } from '@/store/typing';
-import { space, TARGET } from '@/theme/metrics';
+import { radius, space, TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/theme';
 import { inputStyles } from '@/theme/type';
 
@@ -27,6 +27,8 @@ export function DateField({ label, value, error, onChangeText }: FieldProps): Re
           color: palette.text,
           background: palette.clear,
           border: 0,
+          borderRadius: radius.card,
+          outlineOffset: -space.s,
           minHeight: TARGET,
           padding: `0 ${space.l}px`,
         }}

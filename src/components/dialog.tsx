@@ -1,12 +1,12 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
-import { useModal } from '@/platform/use-modal';
 import { radius, space } from '@/theme/metrics';
 import { themed, usePalette } from '@/theme/theme';
 
 import { Covered } from './covered';
+import { ModalFrame } from './modal-frame';
 import { FlatButton } from './row';
 import { Text } from './text';
 
@@ -57,20 +57,13 @@ function DialogFrame({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
-  const frame = useRef<View>(null);
-  useModal(frame, onDismiss);
+
   return (
-    <View
-      ref={frame}
-      role="alertdialog"
-      aria-label={title}
-      tabIndex={-1}
-      onAccessibilityEscape={onDismiss}
-      style={styles.scrim}>
+    <ModalFrame role="alertdialog" title={title} onDismiss={onDismiss} style={styles.scrim}>
       <ScrollView style={styles.box} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-    </View>
+    </ModalFrame>
   );
 }
 

@@ -1,14 +1,14 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useModal } from '@/platform/use-modal';
 import { useIsLargeText } from '@/theme/layout';
 import { COLUMN, motion, radius, space } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 
 import { UnsavedBadge } from './badge';
+import { ModalFrame } from './modal-frame';
 import { FlatButton } from './row';
 import { ScrollArea } from './scroll-area';
 import { Text } from './text';
@@ -45,10 +45,8 @@ export function Panel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const room = useWindowDimensions().height - insets.top - space.l;
-  const frame = useRef<View>(null);
   const still = useReducedMotion();
   const largeText = useIsLargeText();
-  useModal(frame, onClose);
 
   const heading = (
     <Text
@@ -59,13 +57,7 @@ export function Panel({
     </Text>
   );
   return (
-    <View
-      ref={frame}
-      role="dialog"
-      aria-label={title}
-      tabIndex={-1}
-      onAccessibilityEscape={onClose}
-      style={styles.frame}>
+    <ModalFrame role="dialog" title={title} onDismiss={onClose} style={styles.frame}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <Animated.View
         style={[
@@ -83,7 +75,7 @@ export function Panel({
         </View>
         {holds === 'list' ? children : <ScrollArea>{children}</ScrollArea>}
       </Animated.View>
-    </View>
+    </ModalFrame>
   );
 }
 

@@ -6,10 +6,17 @@ import { space, TARGET } from '@/theme/metrics';
 
 import { ToastClearance } from './toast-host';
 
+interface ScrollAreaProps {
+  /** With no control inside, the area itself takes the focus so that keys can scroll it. */
+  textOnly?: boolean;
+  children: ReactNode;
+}
+
 /** A scrolling column of cards that keeps the field in use, and its error, above the keyboard. */
-export function ScrollArea({ children }: { children: ReactNode }): ReactElement {
+export function ScrollArea({ textOnly = false, children }: ScrollAreaProps): ReactElement {
   return (
     <KeyboardAwareScrollView
+      tabIndex={textOnly ? 0 : undefined}
       bottomOffset={TARGET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>

@@ -16,12 +16,13 @@ import { Text } from './text';
 import { dismissToast, isShowing, useToasts, type Toast } from './toast';
 
 const SAVE_FAILED: Toast = {
-  message: 'Couldn’t save. Free some storage, then retry.',
+  message: 'Couldn’t save',
+  detail: 'Free some storage, then retry.',
   isError: true,
   actions: [{ name: 'Retry', run: () => void logbook().flush() }],
 };
 
-function ToastCard({ toast }: { toast: Toast }): ReactElement {
+function ToastCard({ toast, room }: { toast: Toast; room?: number }): ReactElement {
   const styles = useStyles();
   const { message, detail, isError, actions = [] } = toast;
   const stacked = useIsLargeText() || actions.length > 1 || actions.some(({ name }) => name.length > 8);
@@ -32,8 +33,9 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
     [toast],
   );
   return (
-    <View testID="toast" style={[styles.card, !stacked && styles.sideBySide]}>
-      <View role="alert" style={[styles.message, !stacked && styles.grow]}>
+    <View testID="toast" style={[styles.card, !stacked && styles.sideBySide, { maxHeight: room }]}>
+      {/* Where room is short the words scroll, and the actions stay in view. */}
+      <ScrollView role="alert" style={styles.words} contentContainerStyle={styles.message}>
         {isError && <Icon name="alert-circle" ink="onToast" />}
         <View style={styles.grow}>
           <Text kind="tag" ink="onToast">
@@ -45,7 +47,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
             </Text>
           ) : null}
         </View>
-      </View>
+      </ScrollView>
       <View style={styles.actions}>
         {actions.map(({ name, run }) => (
           <FlatButton
@@ -77,17 +79,18 @@ export function ToastHost(): ReactElement {
   useEffect(() => dismissToast, [pathname]);
 
   const bottom = insets.bottom + space.s;
+  const room = ceiling === undefined ? undefined : ceiling - bottom;
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
       style={[styles.host, wide && styles.rightHalf, { bottom, right: insets.right + space.s }]}>
       <ScrollView
         keyboardShouldPersistTaps="always"
-        style={[styles.scroller, ceiling !== undefined && { maxHeight: ceiling - bottom }]}
+        style={[styles.scroller, { maxHeight: room }]}
         contentContainerStyle={styles.stack}
         onLayout={(event) => useToasts.setState({ height: event.nativeEvent.layout.height })}>
-        {saveFailed && <ToastCard toast={SAVE_FAILED} />}
-        {toast && <ToastCard toast={toast} />}
+        {saveFailed && <ToastCard toast={SAVE_FAILED} room={room} />}
+        {toast && <ToastCard toast={toast} room={room} />}
       </ScrollView>
     </KeyboardStickyView>
   );
@@ -114,6 +117,7 @@ const useStyles = themed((palette) => ({
     paddingRight: space.s,
     paddingVertical: space.s,
   },
+  words: { maxHeight: '100%' },
   grow: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   pressed: { backgroundColor: palette.toastPressed },

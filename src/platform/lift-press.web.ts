@@ -6,9 +6,8 @@ export function liftPress(onPress: () => void): PressableProps {
   const onTouchEnd = (event: TouchEvent): void => {
     const { clientX, clientY } = event.changedTouches[0]!;
     const { left, right, top, bottom } = event.currentTarget.getBoundingClientRect();
-    // A touch that scrolled or zoomed the page can't be cancelled, and is no press.
-    if (!event.cancelable) return;
-    event.preventDefault();
+    // Stops the click, which would press again.
+    if (event.cancelable) event.preventDefault();
     if (clientX >= left && clientX <= right && clientY >= top && clientY <= bottom) onPress();
   };
   return { onPress, onTouchEnd: onTouchEnd as unknown as PressableProps['onTouchEnd'] };

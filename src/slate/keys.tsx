@@ -40,7 +40,9 @@ export function SetupKeys({
   return (
     <View style={styles.row}>
       <Key name="New setup" onPress={newSetup} style={styles.share}>
-        <Text kind="key">New setup</Text>
+        <Text kind="key" style={styles.centred}>
+          New setup
+        </Text>
       </Key>
       <Key
         name={leadsTo ? `Next shot, ${leadsTo}` : 'Next shot'}
@@ -98,5 +100,6 @@ export function RatingKeys({ height, onLog }: { height: number; onLog: () => voi
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.s },
   share: { flex: 1 },
+  centred: { textAlign: 'center' },
   rocker: { flexDirection: 'row', gap: 1 },
 });

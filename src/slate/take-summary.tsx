@@ -8,6 +8,7 @@ import type { Take } from '@/domain/records';
 import { takeName } from '@/domain/wording';
 import { useTextScale } from '@/platform/text-scale';
 import { useIsUnsaved, useLogbook } from '@/store/hooks';
+import { useIsLargeText } from '@/theme/layout';
 import { space, TARGET } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 import { growthLimit, monoWidth } from '@/theme/type';
@@ -35,6 +36,7 @@ export function useTakeSummary({ take, width, showsCamera, clashesElsewhere }: L
   const isDuplicate = useLogbook(({ log }) => log?.index.isDuplicate(take));
   const sharesFile = useLogbook(({ log }) => log?.index.sharesFile(take)) || clashesElsewhere;
   const unsaved = useIsUnsaved(take.id);
+  const largeText = useIsLargeText();
 
   const name = takeName(take);
   const rating = take.rating.toUpperCase();
@@ -88,7 +90,7 @@ export function useTakeSummary({ take, width, showsCamera, clashesElsewhere }: L
           </View>
         )}
         {take.notes !== '' && (
-          <Text kind="detail" ink="secondary" numberOfLines={2}>
+          <Text kind="detail" ink="secondary" numberOfLines={largeText ? undefined : 2}>
             {take.notes}
           </Text>
         )}
@@ -110,7 +112,7 @@ export function TakeSummary(listed: ListedTake): ReactElement {
 
 export const useRowFrame = themed((palette) => ({
   ruled: { borderBottomWidth: 1, borderColor: palette.divider },
-  padded: { justifyContent: 'center', paddingHorizontal: space.l, paddingVertical: space.xs },
+  padded: { justifyContent: 'center', paddingHorizontal: space.l, paddingVertical: space.s },
 }));
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import { fonts } from './fonts';
 const KEY_GROWTH = 1.15;
 
 const ROLES = {
-  title: { font: fonts.bold, size: 28, line: 36, growth: 1.5 },
+  title: { font: fonts.bold, size: 28, line: 36, growth: 1.25 },
   heading: { font: fonts.bold, size: 19, line: 26, growth: 1.5 },
   label: { font: fonts.bold, size: 17, line: 23, growth: 2 },
   body: { font: fonts.regular, size: 17, line: 23, growth: 2 },

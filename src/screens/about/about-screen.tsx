@@ -24,7 +24,7 @@ function Licences({ title, licences }: { title: string; licences: readonly Licen
 export function AboutScreen(): ReactElement {
   return (
     <Screen title="About" onBack={() => goBack('/settings')}>
-      <ScrollArea>
+      <ScrollArea textOnly>
         <Card>
           <Row title="Take Log" detail={`Version ${appVersion()}`} />
         </Card>

@@ -22,7 +22,7 @@ export function SummaryScreen({ summary }: { summary: ImportSummary }): ReactEle
       title="Imported"
       onBack={() => goBack()}
       footer={<WordKey name="Done" tone="action" onPress={() => goBack()} />}>
-      <ScrollArea>
+      <ScrollArea textOnly>
         <View testID="import-summary">
           <Card>
             {OUTCOMES.map(([outcome, icon]) => {

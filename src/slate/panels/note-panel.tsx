@@ -43,6 +43,6 @@ export function NotePanel({ take, onClose }: { take: Take; onClose: () => void }
 
 const styles = StyleSheet.create({
   phrases: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  phrase: { flexGrow: 1, flexBasis: '21%' },
-  words: { paddingHorizontal: space.s, textAlign: 'center' },
+  phrase: { flexGrow: 1, minWidth: '21%' },
+  words: { paddingHorizontal: space.s },
 });
