@@ -17,6 +17,13 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
+// A browser launches sooner when each module is run at its first use. Phones keep Expo's default.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, options, ...rest) => {
+  const { transform } = await getTransformOptions(entries, options, ...rest);
+  return { transform: { ...transform, inlineRequires: options.platform === 'web' } };
+};
+
 // The web build has the app's config compiled into it, so a new viewer must miss the cache.
 config.cacheVersion = JSON.stringify([
   require('./package.json').version,

@@ -28,6 +28,10 @@ export async function openTestDatabase(bytes?) {
     failWhen: undefined,
     execAsync: (sql) => call(sql, () => void sqlite.exec(sql)),
     runAsync: (sql, ...params) => call(sql, () => void sqlite.run(sql, params)),
+    prepareAsync: async (sql) => ({
+      executeAsync: (...params) => db.runAsync(sql, ...params),
+      finalizeAsync: async () => {},
+    }),
     getFirstAsync: (sql, ...params) => call(sql, () => rows(sql, params)[0] ?? null),
     rows,
     dump: () =>

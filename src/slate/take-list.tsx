@@ -20,7 +20,7 @@ import { ToastClearance } from '@/components/toast-host';
 import { loggedSince } from '@/domain/day-log';
 import type { Take } from '@/domain/records';
 import { useLogbook } from '@/store/hooks';
-import { space } from '@/theme/metrics';
+import { space, TARGET } from '@/theme/metrics';
 
 import { TakeRow } from './take-row';
 import { TakeSummary } from './take-summary';
@@ -57,17 +57,19 @@ const Rows = memo(function Rows({ ref, takes, clashesElsewhere, ...row }: RowsPr
   }
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<Take>>(null);
-  const scrolled = useRef(false);
+  const [scrolled, setScrolled] = useState(false);
   useImperativeHandle(ref, () => ({
     showTop: () => {
       // Scrolling makes a browser lay the page out, even when nothing moves.
-      if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+      if (scrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
     },
   }));
   return (
     <FlashList
       ref={list}
-      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+      // Each new take moves every row that is drawn, so few are drawn ahead until the list scrolls.
+      drawDistance={scrolled ? undefined : TARGET / 2}
       testID="take-list"
       data={takes}
       keyExtractor={({ id }) => id}
