@@ -1,3 +1,4 @@
+import { breakDatabase, upgradeOnNextWrite } from './database-faults';
 import { fillDisk, freeDisk } from './disk';
 import { expect } from './test';
 
@@ -68,6 +69,42 @@ async function tourFiles(app, visit) {
   await app.tap('Done');
 }
 
+async function tourTrouble(app, visit) {
+  await app.page.goto('/day/gone');
+  await app.button('Back to Projects').waitFor();
+  await visit('missing day');
+
+  await app.tap('Back to Projects', 'Night Swim', 'Edit project');
+  await app.fill({ Name: 'The Last Ferry to Harbour Island' });
+  await app.tap('Done');
+  await app.settle();
+  const mend = await breakDatabase(app.page);
+  await app.tap('Day 2');
+  await app.button('Try again').waitFor();
+  await visit('crash');
+  await mend();
+  await app.tap('Try again', 'Good');
+  await visit('long names');
+  const name = await app.rows.getByText('Harbour chase').boundingBox();
+  expect(name.width).toBeGreaterThan((await app.rows.boundingBox()).width / 2);
+
+  await upgradeOnNextWrite(app.page);
+  await app.log('Good');
+  await app.settle();
+  await app.page.reload();
+  await app.text('from a newer version').waitFor();
+  await visit('newer log');
+
+  const second = await app.page.context().newPage();
+  await second.goto('/');
+  await second.getByText('open in another tab').waitFor();
+  await visit('second tab', second);
+  await app.page.context().route('**/*.wasm', (route) => route.abort());
+  await app.page.close();
+  await second.getByText('won’t open').waitFor();
+  await visit('failed launch', second);
+}
+
 /** From a fresh install, stops on every screen and panel, and in the states that change their look. */
 export async function tour(app, visit) {
   await app.button('Create').waitFor();
@@ -108,16 +145,5 @@ export async function tour(app, visit) {
   await app.page.context().setOffline(false);
   await app.button('About').press('Enter');
   await visit('about');
-  await app.page.goto('/day/gone');
-  await app.button('Back to Projects').waitFor();
-  await visit('missing day');
-
-  const second = await app.page.context().newPage();
-  await second.goto('/');
-  await second.getByText('open in another tab').waitFor();
-  await visit('second tab', second);
-  await app.page.context().route('**/*.wasm', (route) => route.abort());
-  await app.page.close();
-  await second.getByText('won’t open').waitFor();
-  await visit('failed launch', second);
+  await tourTrouble(app, visit);
 }

@@ -54,14 +54,16 @@ export function useTakeSummary({ take, width, showsCamera, clashesElsewhere }: L
   const ratingWidth = RATING_WIDTH * scale;
   const labelWidth = Math.ceil(monoWidth(take.fileLabel) * scale) + 1;
   const labelInLine = /^[ -~]*$/.test(take.fileLabel) && labelWidth + ratingWidth + space.l < width / 2;
+  // Large text leaves a name too little room beside the rating, which then drops under it.
+  const stacks = largeText && !labelInLine;
 
   return {
     spoken: spoken.filter(Boolean).join(', '),
     ratingPlace: { width: ratingWidth, right: space.l + (labelInLine ? labelWidth : 0) },
     content: (
       <>
-        <View style={styles.line}>
-          <View style={styles.wrapping}>
+        <View style={[styles.line, stacks && styles.stacking]}>
+          <View style={[styles.wrapping, stacks ? styles.wholeName : styles.squeezedName]}>
             <Text kind="label">{name}</Text>
             {isDuplicate && <Badge text="dup" icon="content-duplicate" />}
           </View>
@@ -78,7 +80,7 @@ export function useTakeSummary({ take, width, showsCamera, clashesElsewhere }: L
           )}
         </View>
         {(!labelInLine || camera !== undefined || sharesFile || unsaved) && (
-          <View style={styles.facts}>
+          <View style={styles.wrapping}>
             {!labelInLine && <Text kind="mono">{take.fileLabel}</Text>}
             {camera !== undefined && (
               <Text kind="tag" ink="secondary">
@@ -118,7 +120,9 @@ export const useRowFrame = themed((palette) => ({
 const styles = StyleSheet.create({
   tall: { minHeight: TARGET + 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  wrapping: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  stacking: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wholeName: { flexGrow: 1, maxWidth: '100%' },
+  squeezedName: { flex: 1 },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   rating: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.xs },
 });

@@ -11,6 +11,9 @@ import { themed } from '@/theme/theme';
 
 import { undo, useUndoableDeletion } from './removals';
 
+// More would push the rating keys down a small phone.
+const NAME_LINES = 2;
+
 interface TopBarProps {
   projectId: string;
   dayTitle: string;
@@ -25,10 +28,10 @@ export function TopBar({ projectId, dayTitle, hasTakes }: TopBarProps): ReactEle
     <View style={styles.bar}>
       <IconKey name="Back" icon="chevron-left" onPress={() => goBack(projectRoute(projectId))} />
       <View style={styles.plate}>
-        <Text role="heading" kind="key" numberOfLines={1}>
+        <Text role="heading" kind="key" numberOfLines={NAME_LINES} style={styles.centred}>
           {projectName}
         </Text>
-        <Text kind="keySmall" numberOfLines={1}>
+        <Text kind="keySmall" style={styles.centred}>
           {dayTitle}
         </Text>
       </View>
@@ -44,10 +47,10 @@ export function TopBar({ projectId, dayTitle, hasTakes }: TopBarProps): ReactEle
 }
 
 const useStyles = themed((palette) => ({
-  bar: { flexDirection: 'row', gap: space.s },
+  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
   plate: {
     flex: 1,
-    height: TARGET,
+    minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.m,
@@ -55,4 +58,5 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.plate,
     boxShadow: `inset 0 2px 4px ${palette.recess}`,
   },
+  centred: { textAlign: 'center' },
 }));

@@ -1,0 +1,21 @@
+/** Makes every call to SQLite fail. Gives a function that ends the fault. */
+export async function breakDatabase(page) {
+  const send = await page.evaluateHandle(() => Worker.prototype.postMessage);
+  await page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error('disk I/O error');
+    };
+  });
+  return () => send.evaluate((real) => void (Worker.prototype.postMessage = real));
+}
+
+/** The app's next write also marks the database as a later release's. */
+export function upgradeOnNextWrite(page) {
+  return page.evaluate(() => {
+    const send = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source === 'COMMIT') message.data.source = 'PRAGMA user_version = 999; COMMIT';
+      send.call(this, message);
+    };
+  });
+}
