@@ -59,7 +59,6 @@ test('every change on the slate survives a full disk', async ({ app }) => {
   const slate = (values) => () => app.expectSlate(values);
   const row = (text) => () => expect(app.rows.filter({ hasText: text })).toHaveCount(1);
   const rows = (count) => () => expect(app.rows).toHaveCount(count);
-  const editFirst = () => app.rows.filter({ hasText: 'GOOD' }).click({ position: { x: 20, y: 20 } });
 
   await survives(app, () => app.edit('scene', { Scene: '14A' }), slate({ scene: '14A' }));
   await survives(app, () => app.tap('Next shot'), slate({ scene: '14B' }));
@@ -72,7 +71,7 @@ test('every change on the slate survives a full disk', async ({ app }) => {
   await survives(
     app,
     async () => {
-      await editFirst();
+      await app.openTake(app.rows.filter({ hasText: 'GOOD' }));
       await app.fill({ 'File label': 'A001C002' });
       await app.tap('Shift 1 later take and the counter by +1');
     },

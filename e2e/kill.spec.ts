@@ -80,7 +80,7 @@ test('a repair', async () => {
     prepare: async (app) => {
       await app.startShoot('Night Swim', label(0));
       await app.log('Good', 'Bad', 'Bad', 'Circle');
-      await app.row(`1 T1 GOOD ${label(1)}`).click({ position: { x: 20, y: 20 } });
+      await app.openTake(app.row(`1 T1 GOOD ${label(1)}`));
       await app.fill({ 'File label': label(1 + by) });
       await app.field('File label').blur();
     },

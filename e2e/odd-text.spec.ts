@@ -30,7 +30,7 @@ for (const [kind, text] of Object.entries(TEXTS)) {
     await app.edit('scene', { Scene: '2', Shot: '' });
     await app.edit('camera', { Camera: 'B' });
     await app.log('Good');
-    await app.rows.filter({ hasText: 'GOOD' }).click({ position: { x: 20, y: 20 } });
+    await app.openTake(app.rows.filter({ hasText: 'GOOD' }));
     await app.fill(all(['Notes', 'File label', 'Camera', 'Scene', 'Shot', 'Name', 'Position'], text));
     await app.tap('Done');
     await app.restart();

@@ -33,7 +33,6 @@ test('two days, two cameras and two devices end in one true report', async ({ ap
       path: info.outputPath(`${String(++stop).padStart(2, '0')}.png`),
       animations: 'disabled',
     });
-  const editRow = (device, name) => device.row(name).click({ position: { x: 20, y: 20 } });
 
   await test.step('day 1: a stray roll that is seen, a second camera, and a new card', async () => {
     await app.startShoot('Night Swim', 'A001C000');
@@ -47,7 +46,7 @@ test('two days, two cameras and two devices end in one true report', async ({ ap
   });
 
   await test.step('a stray roll that is found two takes later', async () => {
-    await editRow(app, '14A T1 BAD A002C001');
+    await app.openTake(app.row('14A T1 BAD A002C001'));
     await app.fill({ 'File label': 'A002C002' });
     await look(app);
     await app.tap('Shift 1 later take and the counter by +1');
@@ -62,7 +61,7 @@ test('two days, two cameras and two devices end in one true report', async ({ ap
     await colleague.button('Apply').waitFor();
     await look(colleague);
     await colleague.tap('Apply', 'Done', 'Continue');
-    await editRow(colleague, '14 T2 GOOD A001C003');
+    await colleague.openTake(colleague.row('14 T2 GOOD A001C003'));
     await colleague.option('Circle').click();
     await colleague.tap('Done', 'Back', 'Night Swim');
     await colleague.addDay({ Date: '2025-03-05' });
@@ -77,7 +76,7 @@ test('two days, two cameras and two devices end in one true report', async ({ ap
 
   await test.step('the file comes back to a device that has meanwhile noted the same take', async () => {
     await app.openDay('Day 1');
-    await editRow(app, '14 T2 GOOD A001C003');
+    await app.openTake(app.row('14 T2 GOOD A001C003'));
     await app.fill({ Notes: 'Boom, fine after the turn' });
     await app.tap('Done', 'Back', 'Back');
     await app.pick(await colleague.export('Export project file'));

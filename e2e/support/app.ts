@@ -104,6 +104,11 @@ export class App {
     await this.option(`Camera ${camera}`).click();
   }
 
+  /** Taps the row's name, since its middle may be the rating's own button. */
+  async openTake(row: Locator): Promise<void> {
+    await row.click({ position: { x: 20, y: 20 } });
+  }
+
   async swipe(row: Locator): Promise<void> {
     const box = (await row.boundingBox())!;
     const y = box.y + box.height / 2;

@@ -57,7 +57,6 @@ function DialogFrame({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
-
   return (
     <ModalFrame role="alertdialog" title={title} onDismiss={onDismiss} style={styles.scrim}>
       <ScrollView style={styles.box} contentContainerStyle={styles.content}>

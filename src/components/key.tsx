@@ -102,7 +102,7 @@ export function WordKey({ icon, ...key }: NamedKeyProps & { icon?: IconName }): 
     <Key {...key}>
       <View style={styles.words}>
         {icon && <Icon name={icon} ink={ink} />}
-        <Text kind="label" ink={ink} style={styles.centred}>
+        <Text kind="label" ink={ink} centred>
           {key.name}
         </Text>
       </View>
@@ -142,5 +142,4 @@ const useStyles = themed((palette) => ({
     paddingHorizontal: space.m,
     paddingVertical: space.s,
   },
-  centred: { textAlign: 'center' },
 }));

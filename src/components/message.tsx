@@ -22,11 +22,11 @@ export function Message({ icon, title, detail, children }: MessageProps): ReactE
   return (
     <View style={styles.message}>
       <Icon name={icon} size="large" ink="secondary" />
-      <Text role="heading" kind="heading" style={styles.centred}>
+      <Text role="heading" kind="heading" centred>
         {title}
       </Text>
       {detail ? (
-        <Text ink="secondary" style={styles.centred}>
+        <Text ink="secondary" centred>
           {detail}
         </Text>
       ) : null}
@@ -58,6 +58,5 @@ const useStyles = themed((palette) => ({
     paddingHorizontal: space.xl,
     paddingVertical: space.xxl,
   },
-  centred: { textAlign: 'center' },
   action: { alignSelf: 'stretch', paddingTop: space.m },
 }));

@@ -52,7 +52,8 @@ export function Panel({
     <Text
       role="heading"
       kind="heading"
-      style={[styles.title, onSave && styles.centred, onSave && largeText && styles.ownLine]}>
+      centred={onSave !== undefined}
+      style={[styles.title, onSave && styles.flush, onSave && largeText && styles.ownLine]}>
       {title}
     </Text>
   );
@@ -99,6 +100,6 @@ const useStyles = themed((palette) => ({
   },
   wrapping: { flexWrap: 'wrap' },
   title: { flex: 1, paddingLeft: space.l },
-  centred: { paddingLeft: 0, textAlign: 'center' },
+  flush: { paddingLeft: 0 },
   ownLine: { flexBasis: '100%', paddingTop: space.s },
 }));

@@ -108,7 +108,7 @@ export function FlatButton({
     <Tappable aria-label={name} {...press} style={styles.flat}>
       {icon && <Icon name={icon} size={words ? 'small' : 'medium'} ink={ink} />}
       {words ? (
-        <Text kind="label" ink={ink} style={!icon && styles.centred}>
+        <Text kind="label" ink={ink} centred={!icon}>
           {words}
         </Text>
       ) : null}
@@ -136,7 +136,6 @@ const styles = StyleSheet.create({
     columnGap: space.m,
   },
   words: { maxWidth: '100%' },
-  centred: { textAlign: 'center' },
   flat: {
     maxWidth: '100%',
     flexDirection: 'row',

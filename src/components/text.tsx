@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { INKS, type Ink } from '@/theme/colors';
 import { themed } from '@/theme/theme';
@@ -8,18 +13,21 @@ import { growthLimit, typeStyles, type TextRole } from '@/theme/type';
 interface TextProps extends NativeTextProps {
   kind?: TextRole;
   ink?: Ink;
+  centred?: boolean;
 }
 
-export function Text({ kind = 'body', ink = 'text', style, ...props }: TextProps): ReactElement {
+export function Text({ kind = 'body', ink = 'text', centred, style, ...props }: TextProps): ReactElement {
   const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={growthLimit(kind)}
       {...props}
-      style={[typeStyles[kind], inks[ink], style]}
+      style={[typeStyles[kind], inks[ink], centred && styles.centred, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
 
 const useInks = themed((palette) => {
   const inkStyle = (ink: Ink): TextStyle => ({ color: palette[ink], flexShrink: 1, maxWidth: '100%' });

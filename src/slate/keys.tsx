@@ -40,7 +40,7 @@ export function SetupKeys({
   return (
     <View style={styles.row}>
       <Key name="New setup" onPress={newSetup} style={styles.share}>
-        <Text kind="key" style={styles.centred}>
+        <Text kind="key" centred>
           New setup
         </Text>
       </Key>
@@ -100,6 +100,5 @@ export function RatingKeys({ height, onLog }: { height: number; onLog: () => voi
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.s },
   share: { flex: 1 },
-  centred: { textAlign: 'center' },
   rocker: { flexDirection: 'row', gap: 1 },
 });

@@ -112,7 +112,7 @@ export function TakeList({ takes, rowsInView, notices, ...rows }: TakeListProps)
         />
       ))}
       {takes.length + listed.length === 0 && (
-        <Text ink="secondary" style={styles.empty}>
+        <Text ink="secondary" centred style={styles.empty}>
           No takes yet
         </Text>
       )}
@@ -125,4 +125,4 @@ export function TakeList({ takes, rowsInView, notices, ...rows }: TakeListProps)
   );
 }
 
-const styles = StyleSheet.create({ empty: { padding: space.xl, textAlign: 'center' } });
+const styles = StyleSheet.create({ empty: { padding: space.xl } });

@@ -28,10 +28,10 @@ export function TopBar({ projectId, dayTitle, hasTakes }: TopBarProps): ReactEle
     <View style={styles.bar}>
       <IconKey name="Back" icon="chevron-left" onPress={() => goBack(projectRoute(projectId))} />
       <View style={styles.plate}>
-        <Text role="heading" kind="key" numberOfLines={NAME_LINES} style={styles.centred}>
+        <Text role="heading" kind="key" numberOfLines={NAME_LINES} centred>
           {projectName}
         </Text>
-        <Text kind="keySmall" style={styles.centred}>
+        <Text kind="keySmall" centred>
           {dayTitle}
         </Text>
       </View>
@@ -58,5 +58,4 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.plate,
     boxShadow: `inset 0 2px 4px ${palette.recess}`,
   },
-  centred: { textAlign: 'center' },
 }));
