@@ -1,4 +1,3 @@
-import { App } from './support/app';
 import { expect, test } from './support/test';
 
 // Each fits the shortest field, a shot of 10 characters.
@@ -12,7 +11,7 @@ const TEXTS = {
 const all = (labels, text) => Object.fromEntries(labels.map((label) => [label, text]));
 
 for (const [kind, text] of Object.entries(TEXTS)) {
-  test(`${kind} in every field reach another device unchanged`, async ({ app, page, browser }) => {
+  test(`${kind} in every field reach another device unchanged`, async ({ app, page, colleague }) => {
     await app.tap('Menu', 'Settings');
     await page.getByRole('switch', { name: 'Autofill' }).click();
     await app.fill(all(['Camera', 'Name', 'Position'], text));
@@ -38,11 +37,9 @@ for (const [kind, text] of Object.entries(TEXTS)) {
     const file = await app.export('Export project file');
     expect(file.name).toMatch(/^[\p{L}\p{N} ()_-]+\.takelog$/u);
 
-    const other = new App(await browser.newPage());
-    await other.page.goto('/');
-    await other.import(file);
-    await other.shown('project-row').click();
-    const { project, days } = JSON.parse((await other.export('Export project file')).text);
+    await colleague.import(file);
+    await colleague.shown('project-row').click();
+    const { project, days } = JSON.parse((await colleague.export('Export project file')).text);
     const fields = all(['scene', 'shot', 'camera', 'loggedByName', 'loggedByPosition'], text);
     expect(project).toMatchObject(all(['name', 'productionTitle', 'director', 'defaultCamera'], text));
     expect(days[0].counters).toContainEqual(expect.objectContaining({ camera: text, prefix: text }));
@@ -54,11 +51,10 @@ for (const [kind, text] of Object.entries(TEXTS)) {
       ],
     });
 
-    const report = (await other.export('Export report', 'Day 1')).text;
+    const report = (await colleague.export('Export report', 'Day 1')).text;
     const lines = report.split('\n').filter(Boolean);
     expect(lines).toHaveLength(5);
     expect(lines.join('')).not.toMatch(/[\p{Cc}\u2028\u202a-\u202e]/u);
-    await other.page.close();
   });
 }
 

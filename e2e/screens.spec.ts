@@ -1,5 +1,6 @@
 import { shootFile } from '../testing/shoots';
 import { App } from './support/app';
+import { stallDatabase } from './support/database-faults';
 import { expect, test } from './support/test';
 
 test('a browser offers the viewer and both stores, and says when it is offline', async ({
@@ -92,4 +93,20 @@ test('a launch that takes long shows progress', async ({ page }) => {
   await page.route('**/*.ttf', () => {});
   await page.goto('/', { waitUntil: 'commit' });
   await expect(page.getByRole('progressbar', { name: 'Opening the log' })).toBeVisible();
+});
+
+test('reading, importing and exporting show progress until they end', async ({ app, page }) => {
+  const showsProgress = async (name, start) => {
+    const progress = page.getByRole('progressbar', { name });
+    const resume = await stallDatabase(page);
+    await start();
+    await expect(progress).toBeVisible();
+    await resume();
+    await expect(progress).toBeHidden();
+  };
+  await app.button('Menu').waitFor();
+  await showsProgress('Reading the file', () => app.pick(shootFile({ name: 'Feature', days: [5], seed: 3 })));
+  await showsProgress('Importing', () => app.tap('Apply'));
+  await app.tap('Done', 'Feature', 'Export report');
+  await showsProgress('Preparing the file', () => app.tap('Share'));
 });

@@ -1,4 +1,3 @@
-import { App } from './support/app';
 import { expect, test } from './support/test';
 
 const REPORT = `Night Swim
@@ -26,7 +25,7 @@ Day 2 totals: Good 2, Bad 0, Circle 1
 Project totals: Good 4, Bad 2, Circle 2
 `;
 
-test('two days, two cameras and two devices end in one true report', async ({ app, browser }, info) => {
+test('two days, two cameras and two devices end in one true report', async ({ app, colleague }, info) => {
   let stop = 0;
   const look = async ({ page }) =>
     page.screenshot({
@@ -54,9 +53,7 @@ test('two days, two cameras and two devices end in one true report', async ({ ap
     await app.tap('Back');
   });
 
-  const colleague = new App(await browser.newPage({ colorScheme: 'dark' }));
   await test.step('a colleague logs day 2, and circles a take of day 1', async () => {
-    await colleague.page.goto('/');
     await colleague.pick(await app.export('Export project file'));
     await colleague.button('Apply').waitFor();
     await look(colleague);
@@ -94,5 +91,4 @@ test('two days, two cameras and two devices end in one true report', async ({ ap
 
   expect((await app.export('Export report')).text).toBe(REPORT);
   await look(app);
-  await colleague.page.close();
 });

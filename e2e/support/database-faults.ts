@@ -19,3 +19,19 @@ export function upgradeOnNextWrite(page) {
     };
   });
 }
+
+/** Holds back every call to SQLite, as a slow device would. Gives a function that lets them through. */
+export async function stallDatabase(page) {
+  const resume = await page.evaluateHandle(() => {
+    const send = Worker.prototype.postMessage;
+    const held = [];
+    Worker.prototype.postMessage = function (message) {
+      held.push(() => send.call(this, message));
+    };
+    return () => {
+      Worker.prototype.postMessage = send;
+      for (const call of held) call();
+    };
+  });
+  return () => resume.evaluate((run) => run());
+}
