@@ -14,7 +14,13 @@ async function recordsOn({ book }) {
   return { settings, projects: inIdOrder(projects), days: inIdOrder(days.values()), takes: inIdOrder(takes) };
 }
 
+const CARRIES_ON = {
+  'release-1': { file: 'night-swim.takelog', project: 'Night Swim', next: 'A002C004' },
+  'release-2': { file: 'harbour-lights.takelog', project: 'Harbour Lights', next: 'DJI_0042' },
+};
+
 describe.each(readdirSync(FIXTURES))('what %s stored', (release) => {
+  const { file, project, next } = CARRIES_ON[release];
   const read = (name) => readFileSync(join(FIXTURES, release, name));
   const expected = JSON.parse(read('records.json'));
 
@@ -36,18 +42,18 @@ describe.each(readdirSync(FIXTURES))('what %s stored', (release) => {
       });
     }
     await device.book.openDay(expected.days.find(({ unit }) => unit === 'Second unit').id);
-    expect(device.log().fileLabel).toBe('A002C004');
+    expect(device.log().fileLabel).toBe(next);
     expect((await device.stored()).takes).toHaveLength(expected.takes.length + 1);
   });
 
   test('its project file imports with every field', async () => {
     const device = await Device.start();
-    await device.import(read('night-swim.takelog').toString());
+    await device.import(read(file).toString());
     const { projects, days, takes } = await recordsOn(device);
-    expect(projects).toEqual(expected.projects.filter(({ name }) => name === 'Night Swim'));
+    expect(projects).toEqual(expected.projects.filter(({ name }) => name === project));
     expect(takes).toEqual(expected.takes);
     // A day with no counter of its own is exported with the one that it follows.
-    const followed = { filePrefix: 'A002C', fileNextNumber: 4, filePadding: 3 };
+    const followed = { filePrefix: 'A002C', fileNextNumber: release === 'release-1' ? 4 : 2, filePadding: 3 };
     expect(days).toEqual(
       expected.days.map((day) => (day.counters.length > 0 ? day : { ...day, ...followed })),
     );
