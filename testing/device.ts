@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { chooseCamera, switchCamera } from '@/domain/cameras';
-import { liveCounter } from '@/domain/counters';
-import { createDay } from '@/domain/days';
-import { formatLabel } from '@/domain/file-label';
-import { logTake, undoLastTake } from '@/domain/logging';
-import { createProject } from '@/domain/projects';
-import { setCounter } from '@/domain/slate';
-import { editTake } from '@/domain/take-edits';
+import { chooseCamera, switchCamera } from '@/domain/slate/cameras';
+import { liveCounter } from '@/domain/cards/counters';
+import { createDay } from '@/domain/records/days';
+import { formatLabel } from '@/domain/cards/file-label';
+import { logTake, undoLastTake } from '@/domain/slate/logging';
+import { createProject } from '@/domain/records/projects';
+import { setCounter } from '@/domain/slate/slate';
+import { editTake } from '@/domain/records/take-edits';
 import { completeFile } from '@/domain/transfer/arrivals';
 import { readProjectFile } from '@/domain/transfer/read-file';
 import { daysOf } from '@/store/library';

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { chooseCamera, switchCamera } from '@/domain/cameras';
-import type { Change } from '@/domain/change';
-import { liveCounter } from '@/domain/counters';
-import { createDay } from '@/domain/days';
-import { logTake } from '@/domain/logging';
-import { createProject } from '@/domain/projects';
-import { defaultSettings, RATINGS, type Day, type Take } from '@/domain/records';
-import { nextReel } from '@/domain/reels';
-import { nextScene, nextShot } from '@/domain/setups';
-import { positionAt, setCounter, setPosition, setupOf, startCard, type Slate } from '@/domain/slate';
-import { editTake, NOTE_PHRASES } from '@/domain/take-edits';
+import { chooseCamera, switchCamera } from '@/domain/slate/cameras';
+import type { Change } from '@/domain/records/change';
+import { liveCounter } from '@/domain/cards/counters';
+import { createDay } from '@/domain/records/days';
+import { logTake } from '@/domain/slate/logging';
+import { createProject } from '@/domain/records/projects';
+import { defaultSettings, RATINGS, type Day, type Take } from '@/domain/records/schemas';
+import { nextReel } from '@/domain/cards/reels';
+import { nextScene, nextShot } from '@/domain/slate/setups';
+import { positionAt, setCounter, setPosition, setupOf, startCard, type Slate } from '@/domain/slate/slate';
+import { editTake, NOTE_PHRASES } from '@/domain/records/take-edits';
 import { bundle } from '@/domain/transfer/bundle';
 import { writeProjectFile } from '@/domain/transfer/write-file';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RATINGS, type Rating } from '@/domain/records';
-import { RATING_NAMES } from '@/domain/wording';
+import { RATINGS, type Rating } from '@/domain/records/schemas';
+import { RATING_NAMES } from '@/domain/records/wording';
 import { useIsLargeText } from '@/theme/layout';
 import { radius, space } from '@/theme/metrics';
 import { themed } from '@/theme/theme';

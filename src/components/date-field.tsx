@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { calendarDate, dateName } from '@/domain/wording';
+import { calendarDate, dateName } from '@/domain/records/wording';
 import { usePalette } from '@/theme/theme';
 
 import type { FieldProps } from './field';

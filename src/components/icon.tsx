@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 
-import type { Rating } from '@/domain/records';
+import type { Rating } from '@/domain/records/schemas';
 import type { Ink } from '@/theme/colors';
 import { usePalette } from '@/theme/theme';
 import { iconSizes } from '@/theme/type';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { LIMITS, required } from './fields';
+import { LIMITS, required } from './records/fields';
 
 export const APP_SCHEME = 'takelog';
 

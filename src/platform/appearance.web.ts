@@ -1,4 +1,4 @@
-import type { Settings } from '@/domain/records';
+import type { Settings } from '@/domain/records/schemas';
 
 export function applyAppearance(theme: Settings['theme'], background: string): void {
   document.documentElement.dataset.theme = theme;

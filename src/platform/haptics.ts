@@ -1,7 +1,7 @@
 import { AndroidHaptics, impactAsync, ImpactFeedbackStyle, performAndroidHapticsAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
-import type { Rating } from '@/domain/records';
+import type { Rating } from '@/domain/records/schemas';
 
 const IOS: Record<Rating, ImpactFeedbackStyle> = {
   good: ImpactFeedbackStyle.Light,

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, RATING_ICONS } from '@/components/icon';
 import { Key, keyInk } from '@/components/key';
 import { Text } from '@/components/text';
-import { RATINGS } from '@/domain/records';
-import { nextShot, type Setup } from '@/domain/setups';
-import { positionAt, setPosition, setupOf } from '@/domain/slate';
-import { RATING_NAMES, setupName } from '@/domain/wording';
+import { RATINGS } from '@/domain/records/schemas';
+import { nextShot, type Setup } from '@/domain/slate/setups';
+import { positionAt, setPosition, setupOf } from '@/domain/slate/slate';
+import { RATING_NAMES, setupName } from '@/domain/records/wording';
 import { announce } from '@/platform/announce';
 import { space } from '@/theme/metrics';
 

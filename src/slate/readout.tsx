@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
-import type { Position } from '@/domain/slate';
+import type { Position } from '@/domain/slate/slate';
 import { emsOf, type ReadoutFace } from '@/theme/fit-readout';
 import { radius, space, TARGET } from '@/theme/metrics';
 import { themed, usePalette } from '@/theme/theme';

@@ -1,8 +1,8 @@
 import { dismissToast, isShowing, showToast, useToasts, type Toast } from '@/components/toast';
-import { deleteTake, undoLastTake } from '@/domain/logging';
-import type { Day, Take } from '@/domain/records';
-import { revertDay } from '@/domain/slate';
-import { counted, takeName } from '@/domain/wording';
+import { deleteTake, undoLastTake } from '@/domain/slate/logging';
+import type { Day, Take } from '@/domain/records/schemas';
+import { revertDay } from '@/domain/slate/slate';
+import { counted, takeName } from '@/domain/records/wording';
 import { announce } from '@/platform/announce';
 
 import { act } from './actions';

@@ -17,7 +17,7 @@ import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import { setPosition } from '@/domain/slate';
+import { setPosition } from '@/domain/slate/slate';
 
 const rowNames = () => screen.queryAllByTestId('take-row').map((row) => row.props.accessibilityLabel);
 const haptic = Platform.OS === 'ios' ? impactAsync : performAndroidHapticsAsync;

@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NOT_SAVED } from '@/components/badge';
 import { useToasts } from '@/components/toast';
-import { fileWarnings, takeOffers } from '@/domain/advice';
-import { liveCounter } from '@/domain/counters';
-import { formatLabel } from '@/domain/file-label';
-import type { Slate } from '@/domain/slate';
-import type { TakeIndex } from '@/domain/take-index';
-import { dateName, dayName } from '@/domain/wording';
+import { fileWarnings, takeOffers } from '@/domain/slate/advice';
+import { liveCounter } from '@/domain/cards/counters';
+import { formatLabel } from '@/domain/cards/file-label';
+import type { Slate } from '@/domain/slate/slate';
+import type { TakeIndex } from '@/domain/slate/take-index';
+import { dateName, dayName } from '@/domain/records/wording';
 import { useIsUnsaved } from '@/store/hooks';
 import { verticalGradient } from '@/theme/gradient';
 import { radius } from '@/theme/metrics';

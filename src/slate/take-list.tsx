@@ -17,8 +17,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NO_SCROLL_ANCHOR } from '@/components/card-list';
 import { Text } from '@/components/text';
 import { ToastClearance } from '@/components/toast-host';
-import { loggedSince } from '@/domain/day-log';
-import type { Take } from '@/domain/records';
+import { loggedSince } from '@/domain/slate/day-log';
+import type { Take } from '@/domain/records/schemas';
 import { useLogbook } from '@/store/hooks';
 import { space, TARGET } from '@/theme/metrics';
 

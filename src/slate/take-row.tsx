@@ -3,8 +3,8 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 
 import { Choice, RATING_OPTIONS } from '@/components/choice';
 import { Tappable } from '@/components/tappable';
-import type { Take } from '@/domain/records';
-import { RATING_NAMES, takeName } from '@/domain/wording';
+import type { Take } from '@/domain/records/schemas';
+import { RATING_NAMES, takeName } from '@/domain/records/wording';
 import { radius, space } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 

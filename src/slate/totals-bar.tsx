@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { FlatButton } from '@/components/row';
 import { Text } from '@/components/text';
-import { RATINGS, type Rating } from '@/domain/records';
-import { RATING_NAMES } from '@/domain/wording';
+import { RATINGS, type Rating } from '@/domain/records/schemas';
+import { RATING_NAMES } from '@/domain/records/wording';
 import { useLogbook } from '@/store/hooks';
 import { useIsLargeText } from '@/theme/layout';
 import { space, TARGET } from '@/theme/metrics';

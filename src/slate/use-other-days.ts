@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import type { OtherDays } from '@/domain/advice';
-import { liveCounter } from '@/domain/counters';
-import { formatLabel } from '@/domain/file-label';
-import type { Slate } from '@/domain/slate';
+import type { OtherDays } from '@/domain/slate/advice';
+import { liveCounter } from '@/domain/cards/counters';
+import { formatLabel } from '@/domain/cards/file-label';
+import type { Slate } from '@/domain/slate/slate';
 import { logbook } from '@/store/launch';
 import { selectClashesElsewhere, selectOtherDays } from '@/store/queries';
 

@@ -1,7 +1,7 @@
-import { byId, type Change } from '@/domain/change';
-import { applyToLog, type DayLog } from '@/domain/day-log';
-import type { Day, Project, Settings } from '@/domain/records';
-import { latest } from '@/domain/stamps';
+import { byId, type Change } from '@/domain/records/change';
+import { applyToLog, type DayLog } from '@/domain/slate/day-log';
+import type { Day, Project, Settings } from '@/domain/records/schemas';
+import { latest } from '@/domain/records/stamps';
 
 import type { DayStats } from './queries';
 

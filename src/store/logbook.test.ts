@@ -2,10 +2,10 @@ import { Device } from '@testing/device';
 import { plainDay, plainFile, plainTake } from '@testing/files';
 import { onAnyWrite, openTestDatabase } from '@testing/sqlite';
 
-import { deleteTake } from '@/domain/logging';
-import { mergeProjects, moveProject } from '@/domain/projects';
-import { applyShift, offerShifts } from '@/domain/repair';
-import { nudgeFile } from '@/domain/slate';
+import { deleteTake } from '@/domain/slate/logging';
+import { mergeProjects, moveProject } from '@/domain/records/projects';
+import { applyShift, offerShifts } from '@/domain/cards/repair';
+import { nudgeFile } from '@/domain/slate/slate';
 
 import { Logbook } from './logbook';
 import { migrate, MIGRATIONS, NewerDatabaseError } from './migrations';

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { assertValid, byId, type Change } from '@/domain/change';
-import { startLog } from '@/domain/day-log';
-import { defaultSettings, type Take } from '@/domain/records';
-import type { Slate } from '@/domain/slate';
+import { assertValid, byId, type Change } from '@/domain/records/change';
+import { startLog } from '@/domain/slate/day-log';
+import { defaultSettings, type Take } from '@/domain/records/schemas';
+import type { Slate } from '@/domain/slate/slate';
 import { newId } from '@/platform/ids';
 import type { Database } from '@/platform/sqlite';
 

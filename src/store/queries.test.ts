@@ -1,6 +1,6 @@
 import { Device } from '@testing/device';
 
-import { setCounter, startCard } from '@/domain/slate';
+import { setCounter, startCard } from '@/domain/slate/slate';
 
 import {
   selectCameraHasRolled,

@@ -1,8 +1,8 @@
-import type { OtherDays } from '@/domain/advice';
-import { cameraKey } from '@/domain/counters';
-import { fileKey } from '@/domain/file-label';
-import type { Day, Project, Settings, Take } from '@/domain/records';
-import { setupKey } from '@/domain/setups';
+import type { OtherDays } from '@/domain/slate/advice';
+import { cameraKey } from '@/domain/cards/counters';
+import { fileKey } from '@/domain/cards/file-label';
+import type { Day, Project, Settings, Take } from '@/domain/records/schemas';
+import { setupKey } from '@/domain/slate/setups';
 import type { Database } from '@/platform/sqlite';
 
 import { daysTable, projectsTable, settingsTable, takesTable } from './tables';

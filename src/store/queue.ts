@@ -1,4 +1,4 @@
-import type { Change } from '@/domain/change';
+import type { Change } from '@/domain/records/change';
 import type { Database } from '@/platform/sqlite';
 
 import { writeChange } from './write-change';

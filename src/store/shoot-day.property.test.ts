@@ -1,13 +1,13 @@
 import { Device } from '@testing/device';
 import * as fc from 'fast-check';
 
-import { readCardFile } from '@/domain/camera-file-names';
-import { liveCounter } from '@/domain/counters';
-import { countOf, readLabel } from '@/domain/file-label';
-import { deleteTake } from '@/domain/logging';
-import { nextReel } from '@/domain/reels';
-import { applyShift, offerShifts } from '@/domain/repair';
-import { nextShot } from '@/domain/setups';
+import { readCardFile } from '@/domain/cards/camera-file-names';
+import { liveCounter } from '@/domain/cards/counters';
+import { countOf, readLabel } from '@/domain/cards/file-label';
+import { deleteTake } from '@/domain/slate/logging';
+import { nextReel } from '@/domain/cards/reels';
+import { applyShift, offerShifts } from '@/domain/cards/repair';
+import { nextShot } from '@/domain/slate/setups';
 import {
   nudgeFile,
   positionAt,
@@ -16,8 +16,8 @@ import {
   setPosition,
   setupOf,
   startCard,
-} from '@/domain/slate';
-import { TakeIndex } from '@/domain/take-index';
+} from '@/domain/slate/slate';
+import { TakeIndex } from '@/domain/slate/take-index';
 
 const pad = (number, width) => String(number).padStart(width, '0');
 

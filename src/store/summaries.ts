@@ -1,6 +1,6 @@
-import { compareText, last } from '@/domain/order';
-import type { Day, Project } from '@/domain/records';
-import { latest } from '@/domain/stamps';
+import { compareText, last } from '@/domain/records/order';
+import type { Day, Project } from '@/domain/records/schemas';
+import { latest } from '@/domain/records/stamps';
 
 import type { Library } from './library';
 

@@ -1,5 +1,5 @@
-import { cameraKey } from '@/domain/counters';
-import { fileKey } from '@/domain/file-label';
+import { cameraKey } from '@/domain/cards/counters';
+import { fileKey } from '@/domain/cards/file-label';
 import {
   daySchema,
   projectSchema,
@@ -9,8 +9,8 @@ import {
   type Project,
   type Settings,
   type Take,
-} from '@/domain/records';
-import { setupKey } from '@/domain/setups';
+} from '@/domain/records/schemas';
+import { setupKey } from '@/domain/slate/setups';
 
 /**
  * Rows cross to and from SQLite as one JSON text. That is ten times faster than row by row,

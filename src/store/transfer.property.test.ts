@@ -1,12 +1,12 @@
 import { Device } from '@testing/device';
 import * as fc from 'fast-check';
 
-import { assertValid } from '@/domain/change';
-import { ownCounter, showingLiveCounter } from '@/domain/counters';
-import { editDay } from '@/domain/days';
-import { editProject } from '@/domain/projects';
-import { takeSchema } from '@/domain/records';
-import { nudgeFile, setPosition, startCard } from '@/domain/slate';
+import { assertValid } from '@/domain/records/change';
+import { ownCounter, showingLiveCounter } from '@/domain/cards/counters';
+import { editDay } from '@/domain/records/days';
+import { editProject } from '@/domain/records/projects';
+import { takeSchema } from '@/domain/records/schemas';
+import { nudgeFile, setPosition, startCard } from '@/domain/slate/slate';
 import { FileRefusal } from '@/domain/transfer/read-file';
 
 const RUNS = { seed: 2025, numRuns: 40 };

@@ -1,12 +1,12 @@
-import { byId } from '@/domain/change';
+import { byId } from '@/domain/records/change';
 import type { Arrivals } from '@/domain/transfer/arrivals';
 import { bundle, exportName } from '@/domain/transfer/bundle';
 import { EXTENSION, MAX_FILE_BYTES } from '@/domain/transfer/file-schema';
 import { planImport, type Choices, type ImportSummary } from '@/domain/transfer/import-plan';
 import { reviewImport, type Holdings, type ImportReview } from '@/domain/transfer/import-review';
-import { writeReport } from '@/domain/transfer/report';
+import { writeReport } from '@/domain/reports/report';
 import { writeProjectFile } from '@/domain/transfer/write-file';
-import type { Project } from '@/domain/records';
+import type { Project } from '@/domain/records/schemas';
 import type { OutgoingFile } from '@/platform/file-exchange';
 import { newId } from '@/platform/ids';
 import type { Database } from '@/platform/sqlite';

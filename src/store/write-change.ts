@@ -1,4 +1,4 @@
-import type { Change } from '@/domain/change';
+import type { Change } from '@/domain/records/change';
 import type { Database } from '@/platform/sqlite';
 
 import { daysTable, projectsTable, settingsTable, takesTable, type Table } from './tables';

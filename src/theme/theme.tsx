@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import type { Settings } from '@/domain/records';
+import type { Settings } from '@/domain/records/schemas';
 import { applyAppearance } from '@/platform/appearance';
 
 import { dark, light, type Palette } from './colors';

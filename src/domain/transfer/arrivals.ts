@@ -1,7 +1,7 @@
-import { cameraKey, dayFile, sortCounters } from '../counters';
-import { FIRST_CAMERA, FIRST_SCENE } from '../days';
-import { countOf, FIRST_FILE, readLabel, stepFile, stepNumber } from '../file-label';
-import { oldestFirst } from '../order';
+import { cameraKey, dayFile, sortCounters } from '../cards/counters';
+import { FIRST_CAMERA, FIRST_SCENE } from '../records/days';
+import { countOf, FIRST_FILE, readLabel, stepFile, stepNumber } from '../cards/file-label';
+import { oldestFirst } from '../records/order';
 import {
   DAY_EDITS,
   TAKE_EDITS,
@@ -10,8 +10,8 @@ import {
   type FileCount,
   type Project,
   type Take,
-} from '../records';
-import { OLDEST, stampAfter, toStamp } from '../stamps';
+} from '../records/schemas';
+import { OLDEST, stampAfter, toStamp } from '../records/stamps';
 import type { FileDay, FileTake, ProjectFile } from './file-schema';
 
 /** A record from a file, completed with defaults, beside what the file itself said. */

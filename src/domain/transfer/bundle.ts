@@ -1,8 +1,8 @@
-import { groupBy } from '../change';
-import { showingLiveCounter } from '../counters';
-import { compareDays, oldestFirst } from '../order';
-import type { Day, Project, Take } from '../records';
-import { dayName } from '../wording';
+import { groupBy } from '../records/change';
+import { showingLiveCounter } from '../cards/counters';
+import { compareDays, oldestFirst } from '../records/order';
+import type { Day, Project, Take } from '../records/schemas';
+import { dayName } from '../records/wording';
 
 /** What is being exported: a project with all of its days, or with one. */
 export interface Bundle {

@@ -1,8 +1,15 @@
 import { z } from 'zod';
 
-import { trimmed, LIMITS } from '../fields';
-import { counterSchema, DAY_EDITS, daySchema, projectSchema, TAKE_EDITS, takeSchema } from '../records';
-import { toStamp } from '../stamps';
+import { trimmed, LIMITS } from '../records/fields';
+import {
+  counterSchema,
+  DAY_EDITS,
+  daySchema,
+  projectSchema,
+  TAKE_EDITS,
+  takeSchema,
+} from '../records/schemas';
+import { toStamp } from '../records/stamps';
 
 export const FORMAT_VERSION = 1;
 export const EXTENSION = '.takelog';

@@ -1,10 +1,10 @@
 import { Device } from '@testing/device';
 import { at, plainDay, plainFile, plainTake, slateState } from '@testing/files';
 
-import { editDay } from '../days';
-import { editProject, mergeProjects } from '../projects';
-import { setPosition } from '../slate';
-import { dayName } from '../wording';
+import { editDay } from '../records/days';
+import { editProject, mergeProjects } from '../records/projects';
+import { setPosition } from '../slate/slate';
+import { dayName } from '../records/wording';
 
 const timed = (id, number, rating, notes, loggedAt, updatedAt = loggedAt) =>
   plainTake(id, '6', number, rating, `A003C00${number}`, {

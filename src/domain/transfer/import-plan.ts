@@ -1,8 +1,8 @@
-import { groupBy, type Change } from '../change';
-import { DayLabels, labelKey, sameDateAndNumber } from '../day-labels';
-import { LIMITS } from '../fields';
-import { endOfList } from '../projects';
-import type { Day, Take } from '../records';
+import { groupBy, type Change } from '../records/change';
+import { DayLabels, labelKey, sameDateAndNumber } from '../records/day-labels';
+import { LIMITS } from '../records/fields';
+import { endOfList } from '../records/projects';
+import type { Day, Take } from '../records/schemas';
 import type { Arrivals, ArrivingDay } from './arrivals';
 import { matchDays, type Choice, type Holdings } from './import-review';
 import { mergeDay, mergeProject, mergeTake } from './merge-records';

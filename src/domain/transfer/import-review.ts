@@ -1,6 +1,6 @@
-import { byId } from '../change';
-import { labelKey } from '../day-labels';
-import type { Day, Project, Take } from '../records';
+import { byId } from '../records/change';
+import { labelKey } from '../records/day-labels';
+import type { Day, Project, Take } from '../records/schemas';
 import type { Arrivals, ArrivingDay } from './arrivals';
 import { mergeTake, takeDiffers } from './merge-records';
 

@@ -1,8 +1,8 @@
-import { cameraKey, dayFile, ownCounter, sortCounters } from '../counters';
-import { sameDateAndNumber } from '../day-labels';
-import { compareText } from '../order';
-import { TAKE_EDITS, type Counter, type Day, type Project, type Take } from '../records';
-import { POSITION } from '../slate';
+import { cameraKey, dayFile, ownCounter, sortCounters } from '../cards/counters';
+import { sameDateAndNumber } from '../records/day-labels';
+import { compareText } from '../records/order';
+import { TAKE_EDITS, type Counter, type Day, type Project, type Take } from '../records/schemas';
+import { POSITION } from '../slate/slate';
 import type { ArrivingDay, ArrivingTake } from './arrivals';
 
 interface Stamped<Edit extends string> {

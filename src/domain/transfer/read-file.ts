@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { cameraKey } from '../counters';
+import { cameraKey } from '../cards/counters';
 import {
   EXTENSION,
   fileCounterSchema,

@@ -1,4 +1,4 @@
-import { toStamp } from '../stamps';
+import { toStamp } from '../records/stamps';
 import type { Bundle } from './bundle';
 import { FORMAT_VERSION } from './file-schema';
 

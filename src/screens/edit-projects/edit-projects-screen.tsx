@@ -9,7 +9,7 @@ import { goBack } from '@/components/navigation';
 import { Screen } from '@/components/screen';
 import { INSTANT_PRESS } from '@/components/tappable';
 import { ToastClearance } from '@/components/toast-host';
-import type { Project } from '@/domain/records';
+import type { Project } from '@/domain/records/schemas';
 import { useLogbook } from '@/store/hooks';
 import { space, TARGET } from '@/theme/metrics';
 

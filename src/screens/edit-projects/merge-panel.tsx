@@ -6,9 +6,9 @@ import { WordKey } from '@/components/key';
 import { Panel } from '@/components/panel';
 import { OptionRow } from '@/components/row';
 import { showToast } from '@/components/toast';
-import { mergeProjects } from '@/domain/projects';
-import type { Project } from '@/domain/records';
-import { counted } from '@/domain/wording';
+import { mergeProjects } from '@/domain/records/projects';
+import type { Project } from '@/domain/records/schemas';
+import { counted } from '@/domain/records/wording';
 import { logbook } from '@/store/launch';
 import { daysOf } from '@/store/library';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Choice, type Option } from '@/components/choice';
 import { Text } from '@/components/text';
 import type { Choice as ImportChoice, MergeEffect } from '@/domain/transfer/import-review';
-import { counted } from '@/domain/wording';
+import { counted } from '@/domain/records/wording';
 import { space } from '@/theme/metrics';
 
 const OPTIONS: readonly Option<ImportChoice>[] = [

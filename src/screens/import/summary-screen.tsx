@@ -8,7 +8,7 @@ import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { ScrollArea } from '@/components/scroll-area';
 import type { ImportSummary } from '@/domain/transfer/import-plan';
-import { counted } from '@/domain/wording';
+import { counted } from '@/domain/records/wording';
 
 const OUTCOMES = [
   ['added', 'plus-thick'],

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/card';
 import { FormField, useAutosaveForm, useCreateForm, type Form } from '@/components/form';
 import { Panel } from '@/components/panel';
-import { projectForm } from '@/domain/forms';
-import { createProject, editProject, type ProjectDetails } from '@/domain/projects';
-import type { Project } from '@/domain/records';
+import { projectForm } from '@/domain/records/forms';
+import { createProject, editProject, type ProjectDetails } from '@/domain/records/projects';
+import type { Project } from '@/domain/records/schemas';
 import { newId } from '@/platform/ids';
 import { logbook } from '@/store/launch';
 

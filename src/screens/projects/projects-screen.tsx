@@ -10,10 +10,10 @@ import { projectRoute, slateLink } from '@/components/navigation';
 import { Panel } from '@/components/panel';
 import { Chevron, Row } from '@/components/row';
 import { Screen } from '@/components/screen';
-import { groupBy } from '@/domain/change';
-import type { Day, Project } from '@/domain/records';
-import { OLDEST } from '@/domain/stamps';
-import { counted, dateName, dayName, setupName } from '@/domain/wording';
+import { groupBy } from '@/domain/records/change';
+import type { Day, Project } from '@/domain/records/schemas';
+import { OLDEST } from '@/domain/records/stamps';
+import { counted, dateName, dayName, setupName } from '@/domain/records/wording';
 import { useLibrary } from '@/store/hooks';
 import { dayLastLogged, lastEdited } from '@/store/summaries';
 

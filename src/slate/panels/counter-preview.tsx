@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/text';
-import { formatLabel, stepFile } from '@/domain/file-label';
-import type { FileCount } from '@/domain/records';
+import { formatLabel, stepFile } from '@/domain/cards/file-label';
+import type { FileCount } from '@/domain/records/schemas';
 import { COLUMN, radius, space } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 

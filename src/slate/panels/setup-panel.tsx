@@ -4,10 +4,10 @@ import { Card } from '@/components/card';
 import { FormField, useAutosaveForm } from '@/components/form';
 import { Panel } from '@/components/panel';
 import { Row } from '@/components/row';
-import { setupForm } from '@/domain/forms';
-import { nextScene } from '@/domain/setups';
-import { positionAt, setPosition, setupOf } from '@/domain/slate';
-import { setupName } from '@/domain/wording';
+import { setupForm } from '@/domain/records/forms';
+import { nextScene } from '@/domain/slate/setups';
+import { positionAt, setPosition, setupOf } from '@/domain/slate/slate';
+import { setupName } from '@/domain/records/wording';
 import { flushTyping } from '@/store/typing';
 
 import { act } from '../actions';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/row';
-import { formatLabel, stepFile } from '@/domain/file-label';
-import type { FileCount } from '@/domain/records';
-import type { Shift } from '@/domain/repair';
+import { formatLabel, stepFile } from '@/domain/cards/file-label';
+import type { FileCount } from '@/domain/records/schemas';
+import type { Shift } from '@/domain/cards/repair';
 
 import { shiftSubject } from '../actions';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Take } from '@/domain/records';
-import type { Slate } from '@/domain/slate';
+import type { Take } from '@/domain/records/schemas';
+import type { Slate } from '@/domain/slate/slate';
 
 import { CameraPanel } from './camera-panel';
 import { CounterPanel } from './counter-panel';

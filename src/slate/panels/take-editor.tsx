@@ -7,11 +7,11 @@ import { confirm } from '@/components/dialog';
 import { FormField, useAutosaveForm } from '@/components/form';
 import { Panel } from '@/components/panel';
 import { Row } from '@/components/row';
-import { countOf, readLabel } from '@/domain/file-label';
-import { takeForm } from '@/domain/forms';
-import type { Take } from '@/domain/records';
-import { offerShifts, type Shift } from '@/domain/repair';
-import { takeName } from '@/domain/wording';
+import { countOf, readLabel } from '@/domain/cards/file-label';
+import { takeForm } from '@/domain/records/forms';
+import type { Take } from '@/domain/records/schemas';
+import { offerShifts, type Shift } from '@/domain/cards/repair';
+import { takeName } from '@/domain/records/wording';
 
 import { rerate, saveTake, shiftFiles } from '../actions';
 import { removeTake } from '../removals';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { typedNumber } from './fields';
-import { daySchema, fileCountSchema, projectSchema, settingsSchema, takeSchema } from './records';
+import { daySchema, fileCountSchema, projectSchema, settingsSchema, takeSchema } from './schemas';
 
 // Forms hold text. Each field's rule is the stored record's own.
 const project = projectSchema.shape;

@@ -1,9 +1,9 @@
-import { groupBy } from '../change';
-import { compareText, naturalKey, oldestFirst } from '../order';
-import { RATINGS, type Take } from '../records';
-import { setupKey } from '../setups';
-import { dateName, dayName, RATING_NAMES, setupName } from '../wording';
-import type { Bundle } from './bundle';
+import { groupBy } from '../records/change';
+import { compareText, naturalKey, oldestFirst } from '../records/order';
+import { RATINGS, type Take } from '../records/schemas';
+import { setupKey } from '../slate/setups';
+import { dateName, dayName, RATING_NAMES, setupName } from '../records/wording';
+import type { Bundle } from '../transfer/bundle';
 
 // The direction overrides are among them, as one left open would reverse the rest of its line.
 const CONTROLS = /[\p{Cc}\u2028-\u202e\u2066-\u2069]+/gu;

@@ -1,5 +1,5 @@
 import { FIRST_FILE } from './file-label';
-import type { FileCount } from './records';
+import type { FileCount } from '../records/schemas';
 
 // Only cinema names have a reel: camera letters, three or four digits, then the clip letter.
 const CINEMA_PREFIX = /^([A-Z]{1,2})(_?)(\d{3,4})(_?[A-Z])$/i;

@@ -1,4 +1,4 @@
-import type { Change } from './change';
+import type { Change } from '../records/change';
 import {
   cameraKey,
   dayFile,
@@ -8,11 +8,11 @@ import {
   sameCamera,
   withCounter,
   withoutCounter,
-} from './counters';
-import { FIRST_FILE } from './file-label';
-import { compareText, naturalKey } from './order';
-import type { FileCount } from './records';
-import { proposeFirstFile } from './reels';
+} from '../cards/counters';
+import { FIRST_FILE } from '../cards/file-label';
+import { compareText, naturalKey } from '../records/order';
+import type { FileCount } from '../records/schemas';
+import { proposeFirstFile } from '../cards/reels';
 import { reviseDay, slateStamp, type Slate } from './slate';
 
 export interface CameraChoice {

@@ -1,5 +1,5 @@
-import { LIMITS } from './fields';
-import { fileCountSchema, type FileCount, type Take } from './records';
+import { LIMITS } from '../records/fields';
+import { fileCountSchema, type FileCount, type Take } from '../records/schemas';
 
 export const FIRST_FILE: FileCount = { prefix: 'C', number: 1, padding: 4 };
 

@@ -1,6 +1,6 @@
 import { changedKeys } from './change';
-import { countOf, readLabel } from './file-label';
-import type { Take, TAKE_EDITS } from './records';
+import { countOf, readLabel } from '../cards/file-label';
+import type { Take, TAKE_EDITS } from './schemas';
 import { stampAfter } from './stamps';
 
 export type TakeEdit = Partial<Pick<Take, (typeof TAKE_EDITS)[number]>>;

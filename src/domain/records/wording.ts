@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { Day, Rating, Take } from './records';
+import type { Day, Rating, Take } from './schemas';
 
 export const RATING_NAMES: Record<Rating, string> = { good: 'Good', bad: 'Bad', circle: 'Circle' };
 

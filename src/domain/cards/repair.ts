@@ -1,10 +1,10 @@
-import { byId, type Change } from './change';
+import { byId, type Change } from '../records/change';
 import { ownCounter, sameCamera, withCounter } from './counters';
-import { LIMITS } from './fields';
+import { LIMITS } from '../records/fields';
 import { countOf, formatLabel, stepFile } from './file-label';
-import type { Counter, FileCount, Take } from './records';
-import { revertDay, reviseDay, slateStamp, type Slate } from './slate';
-import { editTake } from './take-edits';
+import type { Counter, FileCount, Take } from '../records/schemas';
+import { revertDay, reviseDay, slateStamp, type Slate } from '../slate/slate';
+import { editTake } from '../records/take-edits';
 
 export interface ShiftedTake {
   take: Take;

@@ -1,6 +1,6 @@
-import { LIMITS } from './fields';
+import { LIMITS } from '../records/fields';
 import { stepFile } from './file-label';
-import { fileCountSchema, type FileCount } from './records';
+import { fileCountSchema, type FileCount } from '../records/schemas';
 
 interface Scheme {
   /** Captures `head` and `digits`, and may capture `tail` (more prefix) and `time`. */

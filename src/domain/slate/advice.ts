@@ -1,10 +1,10 @@
-import { liveCounter, sameCamera } from './counters';
-import { formatLabel, outgrowsDigits, stepNumber } from './file-label';
-import type { Take } from './records';
+import { liveCounter, sameCamera } from '../cards/counters';
+import { formatLabel, outgrowsDigits, stepNumber } from '../cards/file-label';
+import type { Take } from '../records/schemas';
 import { setupKey } from './setups';
 import type { Slate } from './slate';
 import type { TakeIndex } from './take-index';
-import { counted, dayName } from './wording';
+import { counted, dayName } from '../records/wording';
 
 /** What the project's other days hold for the slate's setup and next label. */
 export interface OtherDays {

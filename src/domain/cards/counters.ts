@@ -1,5 +1,5 @@
-import { compareDays, compareText, last } from './order';
-import type { Counter, Day, FileCount } from './records';
+import { compareDays, compareText, last } from '../records/order';
+import type { Counter, Day, FileCount } from '../records/schemas';
 
 /** What the slate shows for its camera. A proposal is unchecked until a take or an edit. */
 export interface LiveCounter extends FileCount {

@@ -1,4 +1,4 @@
-import { daySchema } from './records';
+import { daySchema } from '../records/schemas';
 
 export interface Setup {
   scene: string;

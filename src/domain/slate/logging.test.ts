@@ -1,6 +1,6 @@
 import { Device } from '@testing/device';
 
-import { liveCounter } from './counters';
+import { liveCounter } from '../cards/counters';
 import { deleteTake } from './logging';
 import { nudgeFile, positionAt, setCounter, setPosition, startCard } from './slate';
 

@@ -1,4 +1,4 @@
-import type { Day, Take } from './records';
+import type { Day, Take } from './schemas';
 
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;

@@ -1,7 +1,7 @@
-import type { Change } from './change';
-import { dayFile, liveCounter, ownCounter, sameCamera, withCounter, withoutCounter } from './counters';
-import { countOf, formatLabel, stepFile, stepNumber, takeFile } from './file-label';
-import type { Counter, Rating, Settings, Take } from './records';
+import type { Change } from '../records/change';
+import { dayFile, liveCounter, ownCounter, sameCamera, withCounter, withoutCounter } from '../cards/counters';
+import { countOf, formatLabel, stepFile, stepNumber, takeFile } from '../cards/file-label';
+import type { Counter, Rating, Settings, Take } from '../records/schemas';
 import { countersAt, reviseDay, slateStamp, type Slate } from './slate';
 
 export interface Tap {

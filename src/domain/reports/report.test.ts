@@ -1,7 +1,7 @@
 import { Device } from '@testing/device';
 import { plainDay, plainFile, plainTake } from '@testing/files';
 
-import { exportName } from './bundle';
+import { exportName } from '../transfer/bundle';
 
 const days = [
   plainDay('d2', 2, [plainTake('t6', '3', 1, 'bad', '')], {

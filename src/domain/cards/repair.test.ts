@@ -1,7 +1,7 @@
 import { Device } from '@testing/device';
 
 import { applyShift, offerShifts, revertShift } from './repair';
-import { nudgeFile, startCard } from './slate';
+import { nudgeFile, startCard } from '../slate/slate';
 
 const COUNT = { prefix: 'C', number: 7, padding: 3 };
 

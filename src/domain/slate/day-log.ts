@@ -1,6 +1,6 @@
-import { byId, type Change } from './change';
-import { newestFirst } from './order';
-import type { Take } from './records';
+import { byId, type Change } from '../records/change';
+import { newestFirst } from '../records/order';
+import type { Take } from '../records/schemas';
 import { TakeIndex } from './take-index';
 
 /** The open day's takes. Each version hands its index on to the next, so only the latest is valid. */

@@ -1,7 +1,7 @@
 import { changedKeys, type Change } from './change';
 import { DayLabels } from './day-labels';
 import { compareDays } from './order';
-import type { Day, Project } from './records';
+import type { Day, Project } from './schemas';
 import { stampAfter, toStamp } from './stamps';
 
 export interface ProjectDetails {

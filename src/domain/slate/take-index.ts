@@ -1,6 +1,6 @@
-import { cameraKey } from './counters';
-import { fileKey } from './file-label';
-import type { Rating, Take } from './records';
+import { cameraKey } from '../cards/counters';
+import { fileKey } from '../cards/file-label';
+import type { Rating, Take } from '../records/schemas';
 import { setupKey } from './setups';
 
 export type Totals = Record<Rating, number>;

@@ -1,9 +1,9 @@
-import type { Change } from './change';
-import { liveCounter, ownCounter, showingLiveCounter, withCounter } from './counters';
-import { stepFile } from './file-label';
-import type { Counter, Day, FileCount, Take } from './records';
+import type { Change } from '../records/change';
+import { liveCounter, ownCounter, showingLiveCounter, withCounter } from '../cards/counters';
+import { stepFile } from '../cards/file-label';
+import type { Counter, Day, FileCount, Take } from '../records/schemas';
 import { setupKey, type Setup } from './setups';
-import { stampAfter } from './stamps';
+import { stampAfter } from '../records/stamps';
 
 /** Everything that the slate's rules look at. */
 export interface Slate {

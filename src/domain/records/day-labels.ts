@@ -1,4 +1,4 @@
-import type { Day } from './records';
+import type { Day } from './schemas';
 
 export type DayLabel = Pick<Day, 'date' | 'dayNumber' | 'daySuffix'>;
 

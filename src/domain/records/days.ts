@@ -1,10 +1,10 @@
 import { changedKeys } from './change';
-import { dayFile, latestCounter } from './counters';
+import { dayFile, latestCounter } from '../cards/counters';
 import { DayLabels, sameDateAndNumber } from './day-labels';
-import { FIRST_FILE, stepNumber } from './file-label';
+import { FIRST_FILE, stepNumber } from '../cards/file-label';
 import { compareDays, last } from './order';
-import type { Day, Project, Settings } from './records';
-import { proposeFirstFile } from './reels';
+import type { Day, Project, Settings } from './schemas';
+import { proposeFirstFile } from '../cards/reels';
 import { stampAfter, toStamp } from './stamps';
 
 export const FIRST_CAMERA = 'A';

@@ -7,7 +7,7 @@ import {
   type Project,
   type Settings,
   type Take,
-} from './records';
+} from './schemas';
 
 /** What one action does to the records. It is stored whole or not at all. */
 export interface Change {
