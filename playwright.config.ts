@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { browserOptions } from './scripts/browser';
 
-const PORT = '8391';
+const PORT = process.env.PORT ?? '8391';
 
 export default defineConfig({
   testDir: 'e2e',
