@@ -6,9 +6,11 @@ import type { Ink } from '@/theme/colors';
 import { usePalette } from '@/theme/theme';
 import { iconSizes } from '@/theme/type';
 
+import type { ICON_NAMES } from './icon-names';
+
 export const ICON_FONT = MaterialCommunityIcons.font;
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = (typeof ICON_NAMES)[number];
 
 export const RATING_ICONS: Record<Rating, IconName> = {
   good: 'check-bold',
