@@ -107,6 +107,8 @@ export async function migrate(db: Database, migrations: readonly string[] = MIGR
   if (version > migrations.length) throw new NewerDatabaseError(`The log has schema version ${version}.`);
   // Emptying the journal needs no space. Deleting it is a write in a browser, which a full disk can refuse.
   await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA journal_mode = TRUNCATE');
+  // Without this, iOS leaves a commit in the drive's cache, where a power loss can undo it.
+  await db.execAsync('PRAGMA fullfsync = ON');
   for (const [index, sql] of migrations.entries()) {
     if (index >= version)
       await inTransaction(db, () => db.execAsync(`${sql}; PRAGMA user_version = ${index + 1}`));
