@@ -39,6 +39,8 @@ export default function appConfig(): ExpoConfig {
       ['expo-router', { sitemap: false }],
       // The readout's black is the same in both themes, so the splash is never the wrong one.
       ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: light.readout }],
+      // An app built with Xcode 27 stops at launch unless it adopts the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       'expo-sqlite',
       'expo-web-browser',
       '@react-native-community/datetimepicker',
