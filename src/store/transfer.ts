@@ -1,7 +1,7 @@
 import { byId } from '@/domain/records/change';
 import type { Arrivals } from '@/domain/transfer/arrivals';
 import { bundle, exportName } from '@/domain/transfer/bundle';
-import { EXTENSION, MAX_FILE_BYTES } from '@/domain/transfer/file-schema';
+import { EXTENSION, MAX_FILE_BYTES, MEDIA_TYPE } from '@/domain/transfer/file-schema';
 import { planImport, type Choices, type ImportSummary } from '@/domain/transfer/import-plan';
 import { reviewImport, type Holdings, type ImportReview } from '@/domain/transfer/import-review';
 import { writeReport } from '@/domain/reports/report';
@@ -15,12 +15,14 @@ import { daysOf } from './library';
 import type { Logbook } from './logbook';
 import { selectTakes } from './queries';
 
+export type ExportKind = 'project' | 'report';
+
 export class ExportTooLarge extends Error {}
 
 /** The whole project, or the one day given. */
 export async function prepareExport(
   logbook: Logbook,
-  kind: OutgoingFile['kind'],
+  kind: ExportKind,
   project: Project,
   dayId?: string,
 ): Promise<OutgoingFile> {
@@ -29,11 +31,15 @@ export async function prepareExport(
   const scope = bundle(project, days, takes, dayId);
   const encoder = new TextEncoder();
   if (kind === 'report')
-    return { kind, name: `${exportName(scope)}.txt`, bytes: encoder.encode(writeReport(scope)) };
+    return {
+      name: `${exportName(scope)}.txt`,
+      mediaType: 'text/plain',
+      bytes: encoder.encode(writeReport(scope)),
+    };
 
   const bytes = encoder.encode(writeProjectFile(scope, logbook.state.settings.deviceId, Date.now()));
   if (bytes.length > MAX_FILE_BYTES) throw new ExportTooLarge();
-  return { kind, name: exportName(scope) + EXTENSION, bytes };
+  return { name: exportName(scope) + EXTENSION, mediaType: MEDIA_TYPE, bytes };
 }
 
 async function holdingsFor(logbook: Logbook, db: Database, arrivals: Arrivals): Promise<Holdings> {

@@ -13,6 +13,8 @@ import { toStamp } from '../records/stamps';
 
 export const FORMAT_VERSION = 1;
 export const EXTENSION = '.takelog';
+/** What Android calls any extension that it does not know, so what mail and chat apps hand the file over as. */
+export const MEDIA_TYPE = 'application/octet-stream';
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 
 const moment = z.iso

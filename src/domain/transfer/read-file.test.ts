@@ -22,11 +22,18 @@ test.each([
   'a (1).takelog',
   'a.takelog (1)',
   'a.takelog (2).json',
+  'a.takelog 2.json',
+  'a.takelog[1].json',
+  'a.takelog - Copy.json',
+  'Night Swim',
+  'Ep. 3 Pilot v1.2',
+  'DOC-20250304-WA0001.',
+  'attachment.BIN',
 ])('accepts the name %s', async (name) =>
   expect((await readProjectFile(picked(file, name))).days).toHaveLength(1),
 );
 
-test.each(['a.json', 'a.txt', 'takelog', 'a.takelog.zip', 'a.takelogs'])(
+test.each(['a.json', 'a.txt', 'takelog.json', 'C0001.MP4', 'a.7z', 'a.bin.zip', 'a.binx'])(
   'refuses the name %s',
   async (name) => {
     expect(await causeOf(picked(file, name))).toMatch('.takelog');

@@ -19,14 +19,22 @@ export const INVALID_FILE = "This file isn't a valid project file";
 export class FileRefusal extends Error {}
 
 export interface PickedFile {
-  name: string;
+  /** Left out for a file that the system hands over, which is judged by its content alone. */
+  name?: string;
   size: number;
   read(): Promise<Uint8Array>;
 }
 
-// Mail and download apps append an ending of their own, or a number before or after the extension.
-const ACCEPTED_NAME = /\.takelog(?:\.json|\.txt|\.bin| ?\(\d+\))*$/i;
+// An extension has a letter in it, so "Pilot v1.2" has none.
+const OTHER_EXTENSION = /\.(?!bin$)\d*[a-z][a-z\d]*$/i;
 const DEEPEST = 32;
+
+/** Mail and chat apps add to a name, strip its extension, or swap that for `.bin`. */
+function checkName(name = ''): void {
+  if (!name.toLowerCase().includes(EXTENSION) && OTHER_EXTENSION.test(name)) {
+    throw new FileRefusal(`Its name does not end in ${EXTENSION}.`);
+  }
+}
 
 function checkSize(bytes: number): void {
   if (bytes > MAX_FILE_BYTES) throw new FileRefusal('It is larger than 20 MB. Ask for one day at a time.');
@@ -120,7 +128,7 @@ function readDays(entries: unknown[]): FileDay[] {
 
 /** Rejects with a `FileRefusal` unless the whole file is valid. */
 export async function readProjectFile(picked: PickedFile): Promise<ProjectFile> {
-  if (!ACCEPTED_NAME.test(picked.name)) throw new FileRefusal(`Its name does not end in ${EXTENSION}.`);
+  checkName(picked.name);
   checkSize(picked.size);
   const bytes = await picked.read();
   // Some providers report no size until the file has been read.

@@ -12,13 +12,10 @@ import { Footer } from '@/components/screen';
 import { showToast } from '@/components/toast';
 import type { Day, Project } from '@/domain/records/schemas';
 import { counted, dayDetail, dayName } from '@/domain/records/wording';
-import type { OutgoingFile } from '@/platform/file-exchange';
 import { files } from '@/platform/files';
 import { logbook } from '@/store/launch';
-import { ExportTooLarge, prepareExport } from '@/store/transfer';
+import { ExportTooLarge, prepareExport, type ExportKind as Kind } from '@/store/transfer';
 import { flushTyping } from '@/store/typing';
-
-type Kind = OutgoingFile['kind'];
 
 const FORMATS: readonly Option<Kind>[] = [
   { value: 'project', name: 'Project file' },

@@ -19,7 +19,7 @@ import { applyImport } from '@/store/transfer';
 
 import { MissingScreen } from '../trouble/missing-screen';
 import { Conflict } from './conflict';
-import { usePendingImport, type PendingImport } from './start-import';
+import { forgetImport, usePendingImport, type PendingImport } from './start-import';
 import { SummaryScreen } from './summary-screen';
 
 function Review({
@@ -95,12 +95,9 @@ function Review({
   );
 }
 
-export function ImportScreen(): ReactElement {
-  const [{ pending }] = useState(usePendingImport.getState);
+function Import({ pending }: { pending: PendingImport }): ReactElement {
   const [summary, setSummary] = useState<ImportSummary>();
-  // The screen now holds the file, and lets it go when it closes.
-  useEffect(() => usePendingImport.setState({ pending: undefined }), []);
-  if (!pending) return <MissingScreen what="import" />;
+  useEffect(() => () => forgetImport(pending), [pending]);
   if (summary) return <SummaryScreen summary={summary} />;
 
   const apply = (choices: Choices): void => {
@@ -119,4 +116,10 @@ export function ImportScreen(): ReactElement {
     );
   };
   return <Review {...pending} onApply={apply} />;
+}
+
+export function ImportScreen(): ReactElement {
+  const { pending } = usePendingImport();
+  // The key gives a second file a fresh review, without the choices made for the first.
+  return pending ? <Import key={pending.serial} pending={pending} /> : <MissingScreen what="import" />;
 }

@@ -1,39 +1,65 @@
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { withProgress } from '@/components/dialog';
-import { showToast } from '@/components/toast';
+import { dismissToast, showToast } from '@/components/toast';
 import { completeFile, type Arrivals } from '@/domain/transfer/arrivals';
 import type { ImportReview } from '@/domain/transfer/import-review';
 import { FileRefusal, INVALID_FILE, readProjectFile } from '@/domain/transfer/read-file';
+import type { IncomingFile } from '@/platform/file-exchange';
 import { files } from '@/platform/files';
 import { logbook } from '@/store/launch';
 import { previewImport } from '@/store/transfer';
+import { flushTyping } from '@/store/typing';
 
 export interface PendingImport {
+  /** Counts the files that have arrived since launch. */
+  serial: number;
   arrivals: Arrivals;
   review: ImportReview;
 }
 
 export const usePendingImport = create<{ pending?: PendingImport }>(() => ({}));
 
-/** Picks and checks a file, then opens Import Review. Nothing is written yet. */
-export async function startImport(): Promise<void> {
+let newestSerial = 0;
+
+/** Lets a reviewed file go, unless another has taken its place. */
+export function forgetImport(pending: PendingImport): void {
+  if (usePendingImport.getState().pending === pending) usePendingImport.setState({ pending: undefined });
+}
+
+function showFailure(error: unknown): void {
+  showToast({
+    isError: true,
+    ...(error instanceof FileRefusal
+      ? { message: INVALID_FILE, detail: error.message }
+      : { message: 'Couldn’t read the file', detail: 'Save it to this device, then try again.' }),
+  });
+}
+
+/** Checks a file, then opens Import Review over whatever is showing. Nothing is written yet. */
+export async function reviewFile(file: IncomingFile): Promise<void> {
+  const serial = ++newestSerial;
+  flushTyping();
+  Keyboard.dismiss();
+  dismissToast();
   try {
-    const picked = await files.pick();
-    if (!picked) return;
     const pending = await withProgress('Reading the file', async () => {
-      const arrivals = completeFile(await readProjectFile(picked));
-      return { arrivals, review: await previewImport(logbook(), arrivals) };
+      const arrivals = completeFile(await readProjectFile(file));
+      return { serial, arrivals, review: await previewImport(logbook(), arrivals) };
     });
+    // A slow file must not replace one that came after it.
+    if (serial !== newestSerial) return;
     usePendingImport.setState({ pending });
     router.navigate('/import');
   } catch (error) {
-    showToast({
-      isError: true,
-      ...(error instanceof FileRefusal
-        ? { message: INVALID_FILE, detail: error.message }
-        : { message: 'Couldn’t read the file', detail: 'Save it to this device, then try again.' }),
-    });
+    showFailure(error);
+  } finally {
+    file.release();
   }
+}
+
+export function startImport(): Promise<void> {
+  return files.pick().then((file) => file && reviewFile(file), showFailure);
 }

@@ -10,6 +10,8 @@ import { DialogHost } from '@/components/dialog';
 import { ICON_FONT } from '@/components/icon';
 import { ToastHost } from '@/components/toast-host';
 import { Waiting } from '@/components/waiting';
+import { deleteOldExports } from '@/platform/file-copies';
+import { files } from '@/platform/files';
 import { onForegroundChange } from '@/platform/foreground';
 import { guardLeaving } from '@/platform/leave-guard';
 import { useLogbook } from '@/store/hooks';
@@ -18,6 +20,7 @@ import { flushTyping } from '@/store/typing';
 import { FONT_FILES } from '@/theme/fonts';
 import { ThemeProvider, usePalette } from '@/theme/theme';
 
+import { reviewFile } from '../import/start-import';
 import { CrashScreen } from '../trouble/crash-screen';
 import { LaunchTrouble } from '../trouble/launch-trouble';
 
@@ -42,7 +45,9 @@ function Screens(): ReactElement {
 function OpenApp(): ReactElement {
   const theme = useLogbook(({ settings }) => settings.theme);
   useEffect(() => onForegroundChange(saveEverything), []);
+  useEffect(() => onForegroundChange(deleteOldExports), []);
   useEffect(() => guardLeaving(() => logbook().state.unsaved.size > 0), []);
+  useEffect(() => files.onHandOver((file) => void reviewFile(file)), []);
   return (
     <ThemeProvider choice={theme}>
       <GestureHandlerRootView style={styles.fill}>

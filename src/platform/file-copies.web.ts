@@ -1,0 +1,2 @@
+/** A download leaves no copy with the app. */
+export function deleteOldExports(): void {}
