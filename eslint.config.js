@@ -3,7 +3,7 @@ const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 // A folder may import only from those after it.
-const LAYERS = ['app', 'slate', 'screens', 'components', 'theme', 'store', 'platform', 'domain'];
+const LAYERS = ['app', 'slate', 'screens', 'components', 'theme', 'commands', 'store', 'platform', 'domain'];
 const TESTS = ['**/*.test.*', 'e2e/**', 'testing/**'];
 
 const RAW_COLOUR = '/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*)$|\\s(#[0-9a-f]{3,8}|(rgb|hsl)a?\\()/i';
@@ -17,6 +17,29 @@ const THEME_ONLY = [
   },
   { selector: 'Property[key.name=/^(fontSize|lineHeight)$/] Literal', message: 'Take type from the theme.' },
 ];
+
+const ON_ANY_PHONE = [
+  {
+    selector:
+      ':matches(Literal[value=/(^|[ ,])inset( |$)/], TemplateElement[value.raw=/(^|[ ,])inset( |$)/], Property[key.name="inset"][value.value=true])',
+    message: 'Android 9 and older draw no inset shadow. Use a border, an outline or a fill.',
+  },
+  {
+    selector: 'JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name=/^on(Long)?Press$/]',
+    message: 'Text that is pressed clicks on Android. Put it in a Tappable.',
+  },
+  {
+    selector:
+      ':matches(JSXAttribute[name.name="adjustsFontSizeToFit"], Property[key.name="adjustsFontSizeToFit"])',
+    message: 'iOS can shrink such text to 4 pt. Work the size out, as fitReadout does.',
+  },
+];
+
+const SOUNDING = ['react-native', 'react-native-gesture-handler'].map((name) => ({
+  regex: `^${name}$`,
+  importNamePattern: '^(Pressable|Touchable(Opacity|Highlight|\\w+Feedback)|\\w*Button|Switch)$',
+  message: 'This clicks on Android, and a set is quiet. Use Key, Tappable or Touchable from src/components.',
+}));
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
@@ -33,6 +56,7 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: TESTS,
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {
@@ -49,15 +73,20 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     ignores: ['src/theme/**', ...TESTS],
-    rules: { 'no-restricted-syntax': ['error', ...THEME_ONLY] },
+    rules: { 'no-restricted-syntax': ['error', ...THEME_ONLY, ...ON_ANY_PHONE] },
   },
   {
-    files: ['src/domain/**'],
+    files: ['src/**'],
+    ignores: ['src/components/touchable.tsx', ...TESTS],
+    rules: { 'no-restricted-imports': ['error', { patterns: SOUNDING }] },
+  },
+  {
+    files: ['src/domain/**', 'src/commands/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^@?(react|expo)', message: 'The rules use no React and no Expo.' }] },
+        { patterns: [{ regex: '^@?(react|expo)', message: 'Rules and commands use no React and no Expo.' }] },
       ],
     },
   },

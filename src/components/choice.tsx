@@ -64,7 +64,8 @@ const useStyles = themed((palette) => ({
   group: {
     borderRadius: radius.pill,
     backgroundColor: palette.card,
-    boxShadow: `inset 0 0 0 1px ${palette.divider}`,
+    borderWidth: 1,
+    borderColor: palette.divider,
   },
   sideBySide: { flexDirection: 'row' },
   share: { flexGrow: 1, flexShrink: 1 },

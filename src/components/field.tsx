@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { flushTyping } from '@/store/typing';
 import { useIsLargeText } from '@/theme/layout';
@@ -9,6 +9,7 @@ import { growthLimit, inputStyles } from '@/theme/type';
 
 import { Notice } from './badge';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface FieldFrameProps {
   label: string;
@@ -30,7 +31,7 @@ export function FieldFrame({
   const styles = useStyles();
   const under = useIsLargeText() || stacked;
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={onPress}>
+    <Touchable accessible={false} tabIndex={-1} onPress={onPress}>
       <View style={under ? undefined : styles.sideBySide}>
         <Text kind="label" aria-hidden style={[styles.label, under && styles.above]}>
           {label}
@@ -42,7 +43,7 @@ export function FieldFrame({
           <Notice urgent text={error} icon="alert-circle" />
         </View>
       ) : null}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,27 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { liftPress } from '@/platform/lift-press';
 import type { KeyColors, Palette } from '@/theme/colors';
 import { verticalGradient } from '@/theme/gradient';
-import { motion, radius, space, TARGET } from '@/theme/metrics';
+import { radius, space, TARGET } from '@/theme/metrics';
+import { useReducedMotion } from '@/theme/reduced-motion';
 import { themed } from '@/theme/theme';
 
 import { Icon, type IconName } from './icon';
-import { INSTANT_PRESS } from './tappable';
+import { Sinking } from './motion';
 import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
 
 export type KeyTone = keyof Palette['keys'];
 
 const LIP = 4;
 const NO_PANNING = { touchAction: 'none' } as ViewStyle;
-
-const SINKING = { transitionProperty: 'transform', transitionDuration: `${motion.keyMs}ms` } as const;
-// A key rises at once, as the frame after a press belongs to what the press did.
-const RISING = { ...SINKING, transitionDuration: '0ms' } as const;
-// A browser runs the transition by itself.
-const Face = Platform.OS === 'web' ? (View as unknown as typeof Animated.View) : Animated.View;
 
 export interface KeyProps {
   /** The accessible name. */
@@ -33,8 +28,18 @@ export interface KeyProps {
   disabled?: boolean;
   /** The key never scrolls, so any touch that ends on it is a press. */
   fixed?: boolean;
+  /** Makes it a toggle, which is orange while it is on. Its words then take `keyInk(tone, selected)`. */
+  selected?: boolean;
+  role?: 'button' | 'switch';
+  testID?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+function toggleState(role: KeyProps['role'], selected: boolean | undefined): TouchableProps {
+  if (role === 'switch') return { 'aria-checked': selected };
+  // A phone has no pressed state, and a browser allows no selected one on a button.
+  return { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: selected };
 }
 
 /** A raised key that sinks onto its lip on touch-down. A disabled one stays down. */
@@ -45,6 +50,9 @@ export function Key({
   shape = 'key',
   disabled = false,
   fixed = false,
+  selected,
+  role = 'button',
+  testID,
   style,
   children,
 }: KeyProps): ReactElement {
@@ -52,36 +60,33 @@ export function Key({
   const faces = useFaces();
   const lips = useLips();
   const still = useReducedMotion();
+  const shown = selected ? 'action' : tone;
   return (
-    <Pressable
-      role="button"
+    <Touchable
+      role={role}
       aria-label={name}
+      testID={testID}
       disabled={disabled}
+      {...toggleState(role, selected)}
       {...(fixed ? liftPress(onPress) : { onPress })}
-      {...INSTANT_PRESS}
       style={[styles.frame, fixed && NO_PANNING, style]}>
       {({ pressed }) => (
         <>
-          {!disabled && <View style={[styles.lip, styles[shape], lips[tone]]} />}
-          <Face
-            style={[
-              styles.face,
-              styles[shape],
-              disabled ? styles.flat : faces[tone],
-              pressed && !still ? SINKING : RISING,
-              { transform: [{ translateY: disabled || (pressed && !still) ? LIP : 0 }] },
-              pressed && still && styles.shaded,
-            ]}>
+          <View style={[styles.lip, styles[shape], disabled ? styles.outline : lips[shown]]} />
+          <Sinking
+            depth={disabled || (pressed && !still) ? LIP : 0}
+            style={[styles.face, styles[shape], !disabled && faces[shown]]}>
+            {pressed && still && <View style={[styles.shade, styles[shape]]} />}
             {children}
-          </Face>
+          </Sinking>
         </>
       )}
-    </Pressable>
+    </Touchable>
   );
 }
 
-export function keyInk(tone: KeyTone): 'text' | 'onSelected' {
-  return tone === 'plain' ? 'text' : 'onSelected';
+export function keyInk(tone: KeyTone = 'plain', selected = false): 'text' | 'onSelected' {
+  return tone === 'plain' && !selected ? 'text' : 'onSelected';
 }
 
 type NamedKeyProps = Omit<KeyProps, 'children' | 'shape'>;
@@ -89,7 +94,7 @@ type NamedKeyProps = Omit<KeyProps, 'children' | 'shape'>;
 export function IconKey({ icon, ...key }: NamedKeyProps & { icon: IconName }): ReactElement {
   return (
     <Key {...key} shape="round">
-      <Icon name={icon} ink={keyInk(key.tone ?? 'plain')} />
+      <Icon name={icon} ink={keyInk(key.tone, key.selected)} />
     </Key>
   );
 }
@@ -97,11 +102,12 @@ export function IconKey({ icon, ...key }: NamedKeyProps & { icon: IconName }): R
 /** A key that says its name, and grows with it. */
 export function WordKey({ icon, ...key }: NamedKeyProps & { icon?: IconName }): ReactElement {
   const styles = useStyles();
-  const ink = keyInk(key.tone ?? 'plain');
+  const ink = keyInk(key.tone, key.selected);
+  const mark = key.selected ? 'check-bold' : icon;
   return (
     <Key {...key}>
       <View style={styles.words}>
-        {icon && <Icon name={icon} ink={ink} />}
+        {mark && <Icon name={mark} ink={ink} />}
         <Text kind="label" ink={ink} centred>
           {key.name}
         </Text>
@@ -120,7 +126,8 @@ const useLips = themed((palette) => perTone(palette, ({ lip }) => ({ backgroundC
 const useFaces = themed((palette) =>
   perTone(palette, ({ top, bottom }) => ({
     ...verticalGradient(top, bottom),
-    boxShadow: `inset 0 1px 0 ${palette.keyShine}`,
+    borderTopWidth: 1,
+    borderColor: palette.keyShine,
   })),
 );
 
@@ -128,8 +135,8 @@ const useStyles = themed((palette) => ({
   frame: { minWidth: TARGET, minHeight: TARGET + LIP, paddingBottom: LIP },
   lip: { position: 'absolute', top: LIP, right: 0, bottom: 0, left: 0 },
   face: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  flat: { boxShadow: `inset 0 0 0 1px ${palette.track}` },
-  shaded: { boxShadow: `inset 0 0 0 ${TARGET}px ${palette.recess}` },
+  outline: { borderWidth: 1, borderColor: palette.track },
+  shade: { ...StyleSheet.absoluteFill, backgroundColor: palette.recess },
   key: { borderRadius: radius.key },
   round: { borderRadius: radius.pill },
   left: { borderTopLeftRadius: radius.key, borderBottomLeftRadius: radius.key },

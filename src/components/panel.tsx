@@ -1,23 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLargeText } from '@/theme/layout';
-import { COLUMN, motion, radius, space } from '@/theme/metrics';
+import { COLUMN, radius, space } from '@/theme/metrics';
+import { useReducedMotion } from '@/theme/reduced-motion';
 import { themed } from '@/theme/theme';
 
 import { UnsavedBadge } from './badge';
 import { ModalFrame } from './modal-frame';
+import { Rising } from './motion';
 import { FlatButton } from './row';
 import { ScrollArea } from './scroll-area';
 import { Text } from './text';
-
-const RISING = {
-  animationName: { from: { transform: [{ translateY: space.xxl }] }, to: { transform: [{ translateY: 0 }] } },
-  animationDuration: motion.panelMs,
-  animationTimingFunction: 'ease-out',
-} as const;
+import { Touchable } from './touchable';
 
 // Enough to keep a few rows in view above the keyboard.
 const TALL = 600;
@@ -59,13 +55,13 @@ export function Panel({
   );
   return (
     <ModalFrame role="dialog" title={title} onDismiss={onClose} style={styles.frame}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-      <Animated.View
+      <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <Rising
+        still={still}
         style={[
           styles.sheet,
           { maxHeight: room, paddingBottom: insets.bottom },
           holds !== 'rows' && { minHeight: Math.min(room, TALL) },
-          !still && RISING,
         ]}>
         <View style={[styles.header, largeText && styles.wrapping]}>
           {onSave && largeText && heading}
@@ -75,7 +71,7 @@ export function Panel({
           <FlatButton name={onSave ? 'Save' : 'Done'} onPress={onSave ?? onClose} />
         </View>
         {holds === 'list' ? children : <ScrollArea>{children}</ScrollArea>}
-      </Animated.View>
+      </Rising>
     </ModalFrame>
   );
 }
@@ -89,7 +85,9 @@ const useStyles = themed((palette) => ({
     borderTopLeftRadius: radius.panel,
     borderTopRightRadius: radius.panel,
     backgroundColor: palette.panel,
-    boxShadow: `0 0 0 1px ${palette.divider}`,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: palette.divider,
   },
   header: {
     flexDirection: 'row',

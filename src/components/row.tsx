@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Ink } from '@/theme/colors';
 import { radius, space, TARGET } from '@/theme/metrics';
 
+import { FileLabel } from './file-label';
 import { Icon, type IconName } from './icon';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
@@ -49,7 +50,7 @@ export function Row({
           ) : null}
         </View>
         {value ? <Text kind="tag">{value}</Text> : null}
-        {file ? <Text kind="monoField">{file}</Text> : null}
+        {file ? <FileLabel kind="monoField" label={file} /> : null}
       </View>
       {end}
     </>

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
-import { space, TARGET } from '@/theme/metrics';
+import { TARGET } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 
-/** A browser waits 50 ms before it shows a press; a phone does not wait. */
-export const INSTANT_PRESS = Platform.OS === 'web' ? { delayPressIn: 0 } : {};
+import { Touchable, type TouchableProps } from './touchable';
 
-export interface TappableProps extends Omit<PressableProps, 'style'> {
+export const INSTANT_PRESS = { delayPressIn: 0 } as object;
+
+export interface TappableProps extends Omit<TouchableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
 }
@@ -16,9 +17,8 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 export function Tappable({ style, pressedStyle, ...props }: TappableProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
+    <Touchable
       role="button"
-      {...INSTANT_PRESS}
       {...props}
       style={({ pressed }) => [styles.target, style, pressed && (pressedStyle ?? styles.pressed)]}
     />
@@ -28,5 +28,11 @@ export function Tappable({ style, pressedStyle, ...props }: TappableProps): Reac
 const useStyles = themed((palette) => ({
   target: { minHeight: TARGET, minWidth: TARGET },
   // A tint and a rim, since a darker shade would take the text under 7:1.
-  pressed: { backgroundColor: palette.pressed, boxShadow: `inset 0 0 ${space.m}px ${palette.pressedRim}` },
+  pressed: {
+    backgroundColor: palette.pressed,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: -2,
+    outlineColor: palette.pressedRim,
+  },
 }));

@@ -8,4 +8,4 @@ export const TARGET = 56;
 /** Lists and panels stop growing at this width. */
 export const COLUMN = 640;
 
-export const motion = { keyMs: 80, panelMs: 150, patienceMs: 300 } as const;
+export const motion = { keyMs: 80, panelMs: 150, panelRise: space.xxl, patienceMs: 300 } as const;
