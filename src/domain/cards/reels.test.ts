@@ -1,5 +1,5 @@
 import { formatLabel } from './file-label';
-import { nextReel, proposeFirstFile } from './reels';
+import { nextReel, proposeFirstFile, rollOver } from './reels';
 
 const count = (prefix) => ({ prefix, number: 43, padding: 3 });
 
@@ -26,4 +26,17 @@ test.each([
   ['B', 'MVI_', 'C0001'],
 ])('camera %s beside %s is proposed %s', (camera, prefix, label) => {
   expect(formatLabel(proposeFirstFile(camera, count(prefix)))).toBe(label);
+});
+
+test.each([
+  ['A_0001C', 1000, 3, 'A_0001D001'],
+  ['a001c', 1002, 3, 'a001d003'],
+  ['DSC_', 10000, 4, 'DSC_0001'],
+  ['P100', 10000, 4, 'P1010001'],
+  ['A_0001C', 999, 3, undefined],
+  ['A001Z', 1000, 3, undefined],
+  ['C', 100, 2, undefined],
+])('%s at %d with %d digits rolls over to %s', (prefix, number, padding, label) => {
+  const next = rollOver({ prefix, number, padding });
+  expect(next && formatLabel(next)).toBe(label);
 });

@@ -13,6 +13,33 @@ export function nextReel({ prefix, padding }: FileCount): FileCount | undefined 
   return { prefix: `${letters}${gap}${raised}${clip}`, number: 1, padding };
 }
 
+export function hasReel(prefix: string): boolean {
+  return CINEMA_PREFIX.test(prefix);
+}
+
+/** The reel as crews say it, such as A003, or undefined when the name has none. */
+export function reelName(prefix: string): string | undefined {
+  return hasReel(prefix) ? prefix.replace(/_?[A-Z]$/i, '') : undefined;
+}
+
+/**
+ * Where a camera goes once its number has outgrown its digits. Canon and ARRI follow C999 with D001.
+ * A stills camera follows 9999 with 0001, and Panasonic's also raises the folder in its prefix.
+ */
+export function rollOver({ prefix, number, padding }: FileCount): FileCount | undefined {
+  const highest = 10 ** padding - 1;
+  if (number <= highest || number > 2 * highest) return undefined;
+  const restart = { prefix, number: number - highest, padding };
+  if (hasReel(prefix)) {
+    if (/z$/i.test(prefix)) return undefined;
+    const letter = String.fromCharCode(prefix.charCodeAt(prefix.length - 1) + 1);
+    return { ...restart, prefix: prefix.slice(0, -1) + letter };
+  }
+  if (padding !== 4) return undefined;
+  const folder = /^P([1-8]\d\d)$/i.exec(prefix)?.[1];
+  return folder ? { ...restart, prefix: `${prefix[0]}${Number(folder) + 1}` } : restart;
+}
+
 /** A guess at a new camera's first file, from how another camera names its own. */
 export function proposeFirstFile(camera: string, model: FileCount): FileCount {
   const [, modelLetters = '', modelGap = '', reel, clip] = CINEMA_PREFIX.exec(model.prefix) ?? [];
