@@ -3,6 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { withProjectFiles } from './plugins/with-project-files';
 import { withViewerLink } from './plugins/with-viewer-link';
 import { APP_SCHEME, readViewer } from './src/domain/viewer';
 import { light } from './src/theme/colors';
@@ -48,5 +49,5 @@ export default function appConfig(): ExpoConfig {
     experiments: { reactCompiler: true },
     extra: { viewer },
   };
-  return withViewerLink(config, viewer.scheme);
+  return withViewerLink(withProjectFiles(config, `${APP_ID}.project`), viewer.scheme);
 }
