@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, type ReactElement } from 'react';
 
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -7,7 +8,7 @@ import { dismissToast, showToast } from '@/components/toast';
 import { viewerUrl } from '@/domain/viewer';
 import { announce } from '@/platform/announce';
 import { viewerApp } from '@/platform/app-info';
-import { openInNewTab } from '@/platform/new-tab';
+import { openInNewTab, whenStillInFront } from '@/platform/browser-links';
 
 import { STORE_FAULTS, storesOf, type Store } from './viewer-words';
 
@@ -15,20 +16,41 @@ function fail(message: string, retry: () => void): void {
   showToast({ isError: true, message, actions: [{ name: 'Retry', run: retry }] });
 }
 
-function open(name: string, url: string): void {
+/** False when the browser blocked it. */
+function open(name: string, url: string, retry: () => void): boolean {
   dismissToast();
-  if (openInNewTab(url)) announce(`Opening ${name}`);
-  else fail('The browser blocked the new tab. Allow pop-ups, then retry.', () => open(name, url));
+  const opened = openInNewTab(url);
+  if (opened) announce(`Opening ${name}`);
+  else fail('The browser blocked the new tab. Allow pop-ups, then retry.', retry);
+  return opened;
 }
 
 function openStore(store: Store): void {
-  if (navigator.onLine) open(store.name, store.url);
-  else fail(STORE_FAULTS.offline, () => openStore(store));
+  const retry = (): void => openStore(store);
+  if (navigator.onLine) open(store.name, store.url, retry);
+  else fail(STORE_FAULTS.offline, retry);
 }
 
 /** A browser cannot tell what is installed, so it offers every way. */
 export function ViewerLink(): ReactElement {
   const viewer = viewerApp();
+  const stores = Object.values(storesOf(viewer));
+  const stopWatching = useRef<() => void>(undefined);
+  useFocusEffect(useCallback(() => () => stopWatching.current?.(), []));
+
+  function openViewer(): void {
+    stopWatching.current?.();
+    if (!open(viewer.name, viewerUrl(viewer), openViewer)) return;
+    stopWatching.current = whenStillInFront(() =>
+      showToast({
+        isError: true,
+        message: `${viewer.name} didn’t open`,
+        detail: 'If it isn’t installed, get it from a store.',
+        actions: stores.map((store) => ({ name: store.title, run: () => openStore(store) })),
+      }),
+    );
+  }
+
   return (
     <Card>
       <Row
@@ -36,15 +58,18 @@ export function ViewerLink(): ReactElement {
         title={`Open ${viewer.name}`}
         detail="If it is installed"
         end={<Icon name="open-in-app" />}
-        onPress={() => open(viewer.name, viewerUrl(viewer))}
+        onPress={openViewer}
       />
-      {Object.values(storesOf(viewer)).map((store) => (
+      {stores.map((store) => (
         <Row
           key={store.name}
           title={`Get ${viewer.name}`}
           detail={`From ${store.name}`}
           end={<Icon name="download" />}
-          onPress={() => openStore(store)}
+          onPress={() => {
+            stopWatching.current?.();
+            openStore(store);
+          }}
         />
       ))}
     </Card>

@@ -3,13 +3,15 @@ import type { Viewer } from '@/domain/viewer';
 export interface Store {
   /** As it stands in a sentence. */
   name: string;
+  /** As it stands on a button. */
+  title: string;
   url: string;
 }
 
 export function storesOf(viewer: Viewer): Record<'ios' | 'android', Store> {
   return {
-    ios: { name: 'the App Store', url: viewer.appStoreUrl },
-    android: { name: 'Google Play', url: viewer.playStoreUrl },
+    ios: { name: 'the App Store', title: 'App Store', url: viewer.appStoreUrl },
+    android: { name: 'Google Play', title: 'Google Play', url: viewer.playStoreUrl },
   };
 }
 
