@@ -13,6 +13,7 @@ const phone = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   moduleNameMapper,
   resolver: 'react-native-worklets/jest/resolver.js',
+  globalSetup: '<rootDir>/scripts/collect-licences.ts',
   setupFilesAfterEnv: ['<rootDir>/testing/phone-setup.tsx'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@shopify|')),
 });

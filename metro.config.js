@@ -4,6 +4,7 @@ const { basename, join } = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { default: writeLicences } = require('./scripts/collect-licences');
 const { TRIMMED_ICONS, trimIcons } = require('./scripts/trim-icons');
 
 const config = getDefaultConfig(__dirname);
@@ -40,4 +41,4 @@ config.cacheVersion = JSON.stringify([
   Object.entries(process.env).filter(([name]) => name.startsWith('VIEWER_')),
 ]);
 
-module.exports = trimIcons().then(() => config);
+module.exports = Promise.all([trimIcons(), writeLicences()]).then(() => config);

@@ -35,6 +35,9 @@ test('the theme follows the system live until one is chosen', async ({ app, page
 test('projects reorder by handle and by button', async ({ app, page }) => {
   for (const name of ['P1', 'P2']) await app.createProject(name);
   await app.tap('Menu', 'Edit Projects');
+  // The list can be dragged once it has measured its cards and placed them itself.
+  await page.locator('[style*=absolute] [data-testid=drag-handle]').first().waitFor();
+  await app.settle();
   await app.shown('drag-handle').first().hover();
   await page.mouse.down();
   await app.settle();

@@ -1,52 +1,71 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Card, Section } from '@/components/card';
+import { CardList } from '@/components/card-list';
 import { goBack } from '@/components/navigation';
-import { Row } from '@/components/row';
+import { Chevron, Row } from '@/components/row';
 import { Screen } from '@/components/screen';
-import { ScrollArea } from '@/components/scroll-area';
 import { appVersion } from '@/platform/app-info';
 
-import { FONT_LICENCES, LIBRARY_LICENCES, type Licence } from './licences';
+import { LicencePanel } from './licence-panel';
+import licences, { type LicensedWork } from './licences.generated';
 
-function Licences({ title, licences }: { title: string; licences: readonly Licence[] }): ReactElement {
+function AppFacts(): ReactElement {
   return (
-    <Section title={title}>
+    <>
       <Card>
-        {licences.map(({ licence, works }) => (
-          <Row key={licence} title={licence} detail={works.join(', ')} />
-        ))}
+        <Row title="Take Log" detail={`Version ${appVersion()}`} />
       </Card>
-    </Section>
+      <Section title="Your data">
+        <Card>
+          <Row
+            title="On this device"
+            detail="There is no account and no server. Deleting the app, or a browser’s site data, deletes the log. Export a project file to keep a copy."
+          />
+          <Row
+            title="Backups"
+            detail="An iPhone’s own device backup includes the log. Android’s cloud backup is off."
+          />
+          <Row
+            title="Network"
+            detail="The only request is for the viewer’s store page, after you tap its link."
+          />
+        </Card>
+      </Section>
+    </>
   );
 }
 
 export function AboutScreen(): ReactElement {
+  const [shown, setShown] = useState<LicensedWork>();
+  const renderWork = (work: LicensedWork): ReactElement => (
+    <Row
+      key={work.name}
+      title={work.name}
+      detail={work.licence}
+      end={<Chevron />}
+      onPress={() => setShown(work)}
+    />
+  );
   return (
-    <Screen title="About" onBack={() => goBack('/settings')}>
-      <ScrollArea textOnly>
-        <Card>
-          <Row title="Take Log" detail={`Version ${appVersion()}`} />
-        </Card>
-        <Section title="Your data">
-          <Card>
-            <Row
-              title="On this device"
-              detail="There is no account and no server. Deleting the app, or a browser’s site data, deletes the log. Export a project file to keep a copy."
-            />
-            <Row
-              title="Backups"
-              detail="An iPhone’s own device backup includes the log. Android’s cloud backup is off."
-            />
-            <Row
-              title="Network"
-              detail="The only request is for the viewer’s store page, after you tap its link."
-            />
-          </Card>
-        </Section>
-        <Licences title="Font licences" licences={FONT_LICENCES} />
-        <Licences title="Library licences" licences={LIBRARY_LICENCES} />
-      </ScrollArea>
+    <Screen
+      title="About"
+      onBack={() => goBack('/settings')}
+      panel={shown && <LicencePanel work={shown} onClose={() => setShown(undefined)} />}>
+      <CardList
+        items={licences.libraries}
+        keyOf={({ name }) => name}
+        renderRow={renderWork}
+        header={
+          <>
+            <AppFacts />
+            <Section title="Font licences">
+              <Card>{licences.fonts.map(renderWork)}</Card>
+            </Section>
+            <Section title="Library licences" />
+          </>
+        }
+      />
     </Screen>
   );
 }
