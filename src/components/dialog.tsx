@@ -35,6 +35,11 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+/** Answers no to the question that is showing, if there is one. */
+export function withdrawQuestion(): void {
+  useDialog.getState().asked?.answer(false);
+}
+
 /** Shows progress, and holds the app still, while a file is read or written. */
 export async function withProgress<T>(working: string, work: () => Promise<T>): Promise<T> {
   useDialog.setState({ working });

@@ -5,16 +5,24 @@ import { onForegroundChange } from './foreground';
 
 const TAG = 'slate';
 
-/** Keeps the screen on while it is mounted. A system that refuses, as in low-power mode, is left to. */
+let requests = Promise.resolve();
+
+/** In turn, since a browser cannot release a lock that it has yet to grant. A refusal, as in low-power mode, stands. */
+function request(change: (tag: string) => Promise<void>): void {
+  requests = requests.then(() => change(TAG)).catch(() => {});
+}
+
+/** Keeps the screen on while it is mounted. */
 export function StayAwake(): null {
   useEffect(() => {
-    const keepAwake = (): void => void activateKeepAwakeAsync(TAG).catch(() => {});
-    keepAwake();
-    // A browser drops the lock whenever its tab is hidden.
-    const stop = onForegroundChange((inForeground) => inForeground && keepAwake());
+    request(activateKeepAwakeAsync);
+    // A browser drops the lock with its tab hidden, and Android ignores a request for one that it thinks it holds.
+    const stop = onForegroundChange((inForeground) =>
+      request(inForeground ? activateKeepAwakeAsync : deactivateKeepAwake),
+    );
     return () => {
       stop();
-      deactivateKeepAwake(TAG).catch(() => {});
+      request(deactivateKeepAwake);
     };
   }, []);
   return null;

@@ -9,7 +9,8 @@ export function useModal(frame: RefObject<View | null>, onDismiss: () => void): 
     const element = frame.current as unknown as HTMLElement;
     if (!element.contains(document.activeElement)) element.focus({ preventScroll: true });
     const onKey = (event: KeyboardEvent): void => {
-      if (event.key === 'Escape' && !element.closest('[inert]')) dismiss();
+      // It may be under a dialog, or under the review of a file that was dropped on the window.
+      if (event.key === 'Escape' && !element.closest('[inert], [aria-hidden=true]')) dismiss();
     };
     // Text inputs stop key events from bubbling.
     document.addEventListener('keydown', onKey, true);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-import { withProgress } from '@/components/dialog';
+import { withdrawQuestion, withProgress } from '@/components/dialog';
 import { dismissToast, showToast } from '@/components/toast';
 import { completeFile, type Arrivals } from '@/domain/transfer/arrivals';
 import type { ImportReview } from '@/domain/transfer/import-review';
@@ -44,6 +44,7 @@ export async function reviewFile(file: IncomingFile): Promise<void> {
   flushTyping();
   Keyboard.dismiss();
   dismissToast();
+  withdrawQuestion();
   try {
     const pending = await withProgress('Reading the file', async () => {
       const arrivals = completeFile(await readProjectFile(file));

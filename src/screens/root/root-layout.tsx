@@ -14,6 +14,7 @@ import { deleteOldExports } from '@/platform/file-copies';
 import { files } from '@/platform/files';
 import { onForegroundChange } from '@/platform/foreground';
 import { guardLeaving } from '@/platform/leave-guard';
+import { swipeBackOptions } from '@/platform/swipe-back';
 import { useLogbook } from '@/store/hooks';
 import { logbook, useLaunch } from '@/store/launch';
 import { flushTyping } from '@/store/typing';
@@ -35,7 +36,11 @@ function Screens(): ReactElement {
     <DialogHost>
       <Stack
         unstable_screenErrorBoundary={CrashScreen}
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          contentStyle: { backgroundColor },
+          ...swipeBackOptions(route.name),
+        })}
       />
       <ToastHost />
     </DialogHost>
