@@ -59,8 +59,8 @@ test('no state is shown by colour alone', async ({ app, page }) => {
   const withoutColour = (control) =>
     control.evaluate((element) =>
       [...element.querySelectorAll('*')].map((part) => {
-        const { textDecorationLine, boxShadow } = getComputedStyle(part);
-        return [part.textContent, textDecorationLine, boxShadow.replace(/rgba?\(.*?\)/g, '')];
+        const { textDecorationLine, borderBottomWidth } = getComputedStyle(part);
+        return [part.textContent, textDecorationLine, borderBottomWidth];
       }),
     );
   const expectChange = async (control, change = () => control.click()) => {

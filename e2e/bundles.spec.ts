@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { expect, test } from '@playwright/test';
+import { expect, test } from './support/test';
 
 test('each bundle carries only the five fonts in use', () => {
   const { ios, android } = JSON.parse(readFileSync('dist/metadata.json')).fileMetadata;

@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { watchForErrors } from './uncaught';
+
 type Cell = 'scene' | 'shot' | 'take' | 'camera' | 'file';
 type Rating = 'Good' | 'Bad' | 'Circle';
 
@@ -12,7 +14,9 @@ function named(name: string): RegExp {
 
 /** Uses the app as a person does, finding controls as a screen reader would. */
 export class App {
-  constructor(readonly page: Page) {}
+  constructor(readonly page: Page) {
+    watchForErrors(page.context());
+  }
 
   button(name: string): Locator {
     return this.page.getByRole('button', { name: named(name) });

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/metrics';
 
 import { CardSlice } from './card';
+import { LIST_DEFAULTS } from './list-defaults';
 import { ToastClearance } from './toast-host';
 
-export const NO_SCROLL_ANCHOR = { disabled: true };
+export const NO_SCROLL_ANCHOR = LIST_DEFAULTS.maintainVisibleContentPosition;
 
 interface CardListProps<T> {
   items: readonly T[];
@@ -44,7 +45,7 @@ export function CardList<T>({ items, keyOf, renderRow, header, empty }: CardList
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={empty}
       ListFooterComponent={ToastClearance}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      {...LIST_DEFAULTS}
       contentContainerStyle={styles.content}
     />
   );

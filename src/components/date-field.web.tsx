@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { flushTyping } from '@/store/typing';
-import { radius, space, TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/theme';
 import { inputStyles } from '@/theme/type';
 
-import { FieldFrame, type FieldProps } from './field';
+import type { FieldProps } from './field';
+import { FieldFrame, useFieldBox } from './field-frame';
 
 export function DateField({ label, value, error, onChangeText }: FieldProps): ReactElement {
   const palette = usePalette();
+  const { box, active } = useFieldBox();
+  const [focused, setFocused] = useState(false);
   const { fontFamily, fontSize } = StyleSheet.flatten(inputStyles.body);
+  const { paddingHorizontal, paddingVertical, ...outline } = { ...box, ...(focused && active) };
   return (
     <FieldFrame label={label} error={error}>
       <input
@@ -20,17 +23,21 @@ export function DateField({ label, value, error, onChangeText }: FieldProps): Re
         aria-invalid={error !== undefined}
         value={value}
         onChange={(event) => onChangeText(event.target.value)}
-        onBlur={flushTyping}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          flushTyping();
+        }}
         style={{
+          ...outline,
           fontFamily,
           fontSize,
           color: palette.text,
-          background: palette.clear,
-          border: 0,
-          borderRadius: radius.card,
-          outlineOffset: -space.s,
-          minHeight: TARGET,
-          padding: `0 ${space.l}px`,
+          width: '100%',
+          boxSizing: 'border-box',
+          borderStyle: 'solid',
+          outline: 'none',
+          padding: `${paddingVertical}px ${paddingHorizontal}px`,
         }}
       />
     </FieldFrame>

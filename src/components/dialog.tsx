@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { radius, space } from '@/theme/metrics';
@@ -8,6 +9,7 @@ import { themed, usePalette } from '@/theme/theme';
 import { Covered } from './covered';
 import { ModalFrame } from './modal-frame';
 import { FlatButton } from './row';
+import { noteViewChange } from './stray-taps';
 import { Text } from './text';
 
 interface Question {
@@ -22,10 +24,13 @@ interface Asked extends Question {
 }
 
 const useDialog = create<{ asked?: Asked; working?: string }>(() => ({}));
+// Progress can come and go before it is ever drawn.
+useDialog.subscribe(noteViewChange);
 
 /** Asks before something that cannot be taken back. */
 export function confirm(question: Question): Promise<boolean> {
   Keyboard.dismiss();
+  useDialog.getState().asked?.answer(false);
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
       useDialog.setState({ asked: undefined });
@@ -62,11 +67,10 @@ function DialogFrame({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <ModalFrame role="alertdialog" title={title} onDismiss={onDismiss} style={styles.scrim}>
-      <ScrollView style={styles.box} contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <View style={[styles.box, { marginTop: top, marginBottom: bottom }]}>{children}</View>
     </ModalFrame>
   );
 }
@@ -75,12 +79,13 @@ function Confirmation({ title, message, action, cancel = 'Cancel', answer }: Ask
   const styles = useStyles();
   return (
     <DialogFrame title={title} onDismiss={() => answer(false)}>
-      <View style={styles.words}>
+      {/* Long words scroll, and the buttons stay in view. */}
+      <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.words}>
         <Text role="heading" kind="heading">
           {title}
         </Text>
         <Text ink="secondary">{message}</Text>
-      </View>
+      </ScrollView>
       <View style={styles.buttons}>
         <FlatButton name={cancel} ink="text" onPress={() => answer(false)} />
         <FlatButton name={action} ink="destructive" onPress={() => answer(true)} />
@@ -115,18 +120,18 @@ const useStyles = themed((palette) => ({
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.l,
-    paddingVertical: 2 * space.xl,
+    padding: space.l,
     backgroundColor: palette.scrim,
   },
   box: {
-    flexGrow: 0,
+    flexShrink: 1,
+    padding: space.s,
     width: '100%',
     maxWidth: 400,
     borderRadius: radius.card,
     backgroundColor: palette.card,
   },
-  content: { padding: space.s },
+  scroller: { flexGrow: 0 },
   words: { gap: space.s, padding: space.l },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   progress: { flexDirection: 'row', alignItems: 'center', gap: space.l, padding: space.l },

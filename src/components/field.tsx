@@ -1,57 +1,24 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import '@/platform/silence-fields';
+
+import { useRef, useState, type ReactElement } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { flushTyping } from '@/store/typing';
-import { useIsLargeText } from '@/theme/layout';
+import type { Palette } from '@/theme/colors';
 import { space, TARGET } from '@/theme/metrics';
 import { themed, usePalette } from '@/theme/theme';
 import { growthLimit, inputStyles } from '@/theme/type';
 
-import { Notice } from './badge';
-import { Text } from './text';
-import { Touchable } from './touchable';
+import { FieldFrame, useFieldBox } from './field-frame';
 
-interface FieldFrameProps {
-  label: string;
-  error?: string;
-  /** Puts the input under its label, for long values. */
-  stacked?: boolean;
-  onPress?: () => void;
-  children: ReactNode;
-}
-
-/** A label, an input and its error, as one row of a card. */
-export function FieldFrame({
-  label,
-  error,
-  stacked = false,
-  onPress,
-  children,
-}: FieldFrameProps): ReactElement {
-  const styles = useStyles();
-  const under = useIsLargeText() || stacked;
-  return (
-    <Touchable accessible={false} tabIndex={-1} onPress={onPress}>
-      <View style={under ? undefined : styles.sideBySide}>
-        <Text kind="label" aria-hidden style={[styles.label, under && styles.above]}>
-          {label}
-        </Text>
-        {children}
-      </View>
-      {error ? (
-        <View style={styles.error}>
-          <Notice urgent text={error} icon="alert-circle" />
-        </View>
-      ) : null}
-    </Touchable>
-  );
-}
+// One line of text, which wraps when it is long. Return ends it; a browser knows only the older prop for that.
+const WRAPPING = { multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmit: true } as const;
 
 // No maxLength anywhere: it would cut pasted text without a word.
 const KINDS = {
-  words: { autoCapitalize: 'words' },
-  code: { autoCapitalize: 'characters', autoCorrect: false, selectTextOnFocus: true },
-  file: { autoCapitalize: 'characters', autoCorrect: false },
+  words: { ...WRAPPING, autoCapitalize: 'words' },
+  code: { ...WRAPPING, autoCapitalize: 'characters', autoCorrect: false, selectTextOnFocus: true },
+  file: { ...WRAPPING, autoCapitalize: 'characters', autoCorrect: false },
   number: { inputMode: 'numeric', selectTextOnFocus: true },
   notes: { multiline: true, textAlignVertical: 'top', returnKeyType: 'default' },
 } satisfies Record<string, TextInputProps>;
@@ -65,17 +32,46 @@ export interface FieldProps extends Pick<TextInputProps, 'autoFocus' | 'placehol
   onChangeText: (text: string) => void;
 }
 
+function asOneLine(text: string): string {
+  return text
+    .split(/[\r\n]+/)
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Android paints the selection colour behind the text as it is. iOS thins it, and draws the caret in it. */
+function selectionColors({ selection, action }: Palette): TextInputProps {
+  return Platform.OS === 'android'
+    ? { selectionColor: selection, cursorColor: action, selectionHandleColor: action }
+    : { selectionColor: action };
+}
+
 export function Field({
   label,
   kind = 'words',
   error,
   stacked = kind === 'notes',
+  onChangeText,
+  onSubmitEditing = flushTyping,
   ...input
 }: FieldProps): ReactElement {
   const styles = useStyles();
+  const { box, active } = useFieldBox();
   const palette = usePalette();
   const ref = useRef<TextInput>(null);
-  const under = useIsLargeText() || stacked;
+  const [focused, setFocused] = useState(false);
+  const traits: TextInputProps = KINDS[kind];
+
+  const onFocus = (): void => {
+    setFocused(true);
+    // iOS heeds selectTextOnFocus only for focus(), not for autoFocus or a tap.
+    if (Platform.OS === 'ios' && traits.selectTextOnFocus) ref.current?.setSelection(0, input.value.length);
+  };
+  const onBlur = (): void => {
+    setFocused(false);
+    flushTyping();
+  };
+
   return (
     <FieldFrame label={label} error={error} stacked={stacked} onPress={() => ref.current?.focus()}>
       <TextInput
@@ -85,17 +81,22 @@ export function Field({
         accessibilityHint={error}
         autoComplete="off"
         returnKeyType="done"
-        placeholder="None"
+        scrollEnabled={false}
         placeholderTextColor={palette.secondary}
-        selectionColor={palette.selected}
         maxFontSizeMultiplier={growthLimit('body')}
-        onBlur={flushTyping}
-        {...KINDS[kind]}
+        onFocus={onFocus}
+        onBlur={onBlur}
+        onChangeText={(text) => onChangeText(kind === 'notes' ? text : asOneLine(text))}
+        onSubmitEditing={onSubmitEditing}
+        {...selectionColors(palette)}
+        {...traits}
         {...input}
         style={[
           kind === 'words' || kind === 'notes' || input.value === '' ? inputStyles.body : inputStyles.mono,
+          box,
+          focused && active,
           styles.input,
-          !under && styles.beside,
+          kind === 'number' && styles.number,
           kind === 'notes' && styles.notes,
         ]}
       />
@@ -104,11 +105,8 @@ export function Field({
 }
 
 const useStyles = themed((palette) => ({
-  sideBySide: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  label: { paddingLeft: space.l },
-  above: { paddingTop: space.m, marginBottom: -space.s },
-  input: { minHeight: TARGET, paddingHorizontal: space.l, color: palette.text },
-  beside: { flex: 1, minWidth: 2 * TARGET, textAlign: 'right' },
-  notes: { minHeight: TARGET + space.xxl, paddingVertical: space.m },
-  error: { paddingHorizontal: space.l, paddingBottom: space.m },
+  input: { color: palette.text },
+  // Android scrolls the form from a field only if the field cannot scroll, and a single line can unless it is set left.
+  number: { textAlign: 'left' },
+  notes: { minHeight: TARGET + space.xxl },
 }));

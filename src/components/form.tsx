@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useController, useForm, type Control, type Resolver, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -15,6 +15,8 @@ type FormSchema = z.ZodObject<Record<string, z.ZodType<unknown, string>>>;
 export interface Form<Name extends string> {
   control: Control<Texts>;
   onEdit?: (name: Name) => void;
+  /** Each field's label, for a question that names the field. */
+  labels?: Map<string, string>;
 }
 
 type NameIn<Schema extends FormSchema> = keyof Schema['shape'] & string;
@@ -61,14 +63,28 @@ export function useCreateForm<Schema extends FormSchema>(
   };
 }
 
+/** Something typed that cannot be saved. `field` is the label that the user sees. */
+export interface Fault {
+  field: string;
+  message: string;
+}
+
+interface AutosaveOptions {
+  /** Takes back the form's edits, in place of saving the values that it opened with. */
+  discard?: () => void;
+}
+
 export interface AutosaveForm<Schema extends FormSchema> extends Form<NameIn<Schema>> {
   texts(): TextsOf<Schema>;
   /** Fills fields as if they were typed. */
   fill(texts: Partial<TextsOf<Schema>>): void;
   /** Shows values that are saved by other means. */
   show(texts: TextsOf<Schema>): void;
-  /** Saves, and leaves unless the user wants to mend a field that cannot be saved. */
-  finish(leave: () => void): void;
+  /**
+   * Saves and leaves. If a field cannot be saved, or there is a `fault` from outside the schema, the user
+   * chooses between mending it and leaving with every value as the form opened.
+   */
+  finish(leave: () => void, fault?: Fault): void;
 }
 
 /** A form that saves each valid field by itself, on commit and after a pause in typing. */
@@ -76,10 +92,12 @@ export function useAutosaveForm<Schema extends FormSchema>(
   schema: Schema,
   initial: TextsOf<Schema>,
   save: (changed: Partial<z.output<Schema>>) => void,
+  { discard }: AutosaveOptions = {},
 ): AutosaveForm<Schema> {
   const { control, getValues, setValue, reset } = useTexts(schema, initial);
   const opened = useRef<Texts>(initial);
   const saved = useRef<Texts>({ ...initial });
+  const [labels] = useState(() => new Map<string, string>());
   useEffect(() => flushTyping, []);
 
   const saveChanged = (): void => {
@@ -98,8 +116,20 @@ export function useAutosaveForm<Schema extends FormSchema>(
   };
   const onEdit = (): void => saveAfterPause(control, saveChanged);
 
+  const firstFault = (): Fault | undefined => {
+    const issue = schema.safeParse(getValues()).error?.issues[0];
+    return issue && { field: labels.get(String(issue.path[0])) ?? 'One field', message: issue.message };
+  };
+  const putBack = (): void => {
+    reset(opened.current);
+    if (!discard) return saveChanged();
+    saved.current = { ...opened.current };
+    discard();
+  };
+
   return {
     control,
+    labels,
     onEdit,
     texts: () => getValues() as TextsOf<Schema>,
     fill: (texts) => {
@@ -111,11 +141,15 @@ export function useAutosaveForm<Schema extends FormSchema>(
       saved.current = { ...texts };
       reset(texts);
     },
-    finish: async (leave) => {
+    finish: async (leave, outsideFault) => {
       flushTyping();
-      const fault = schema.safeParse(getValues()).error?.issues[0];
-      if (!fault || (await confirmDiscard(`One field can’t be saved: ${fault.message.toLowerCase()}.`)))
-        leave();
+      const fault = firstFault() ?? outsideFault;
+      if (fault) {
+        const reason = fault.message.replace(/\.?$/, '.');
+        if (!(await confirmDiscard(`${fault.field} can’t be saved. ${reason}`))) return;
+        putBack();
+      }
+      leave();
     },
   };
 }
@@ -138,6 +172,7 @@ export function FormField<Name extends string>({
   ...rest
 }: FormFieldProps<Name>): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: name as string });
+  useEffect(() => void form.labels?.set(name, rest.label), [form.labels, name, rest.label]);
   const props = {
     ...rest,
     value: field.value,

@@ -6,6 +6,7 @@ import { space } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 
 import { Icon, type IconName } from './icon';
+import { useViewChange } from './stray-taps';
 import { Text } from './text';
 
 interface MessageProps {
@@ -37,6 +38,7 @@ export function Message({ icon, title, detail, children }: MessageProps): ReactE
 
 export function MessageScreen(message: MessageProps): ReactElement {
   const styles = useStyles();
+  useViewChange();
   return (
     <SafeAreaView role="main" style={styles.ground}>
       <ScrollView contentContainerStyle={styles.middle}>

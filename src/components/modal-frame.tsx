@@ -3,6 +3,8 @@ import { View, type ViewProps } from 'react-native';
 
 import { useModal } from '@/platform/use-modal';
 
+import { useViewChange } from './stray-taps';
+
 interface ModalFrameProps extends Pick<ViewProps, 'role' | 'style' | 'children'> {
   title: string;
   onDismiss: () => void;
@@ -12,5 +14,6 @@ interface ModalFrameProps extends Pick<ViewProps, 'role' | 'style' | 'children'>
 export function ModalFrame({ title, onDismiss, ...view }: ModalFrameProps): ReactElement {
   const frame = useRef<View>(null);
   useModal(frame, onDismiss);
+  useViewChange();
   return <View ref={frame} aria-label={title} tabIndex={-1} onAccessibilityEscape={onDismiss} {...view} />;
 }

@@ -3,6 +3,8 @@ import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { logbook } from '@/store/launch';
 import { flushTyping } from '@/store/typing';
 
+import { noteViewChange } from './stray-taps';
+
 // An imported id can be any text, and the router decodes percent signs more than once.
 function toSegment(id: string): string {
   return id.replace(/[^A-Za-z\d-]/g, (char) => `_${char.charCodeAt(0).toString(16).padStart(4, '0')}`);
@@ -28,6 +30,7 @@ export function slateLink(dayId: string): { onPressIn: () => void; onPress: () =
     onPressIn: load,
     onPress: () => {
       load();
+      noteViewChange();
       router.navigate(`/day/${toSegment(dayId)}`);
     },
   };
@@ -36,6 +39,8 @@ export function slateLink(dayId: string): { onPressIn: () => void; onPress: () =
 /** `parent` is where to go when a link opened this screen with nothing behind it. */
 export function goBack(parent: Href = '/'): void {
   flushTyping();
+  // The router moves a moment later, and a second touch could come first.
+  noteViewChange();
   if (router.canGoBack()) router.back();
   else router.replace(parent);
 }

@@ -54,7 +54,11 @@ export function Panel({
     </Text>
   );
   return (
-    <ModalFrame role="dialog" title={title} onDismiss={onClose} style={styles.frame}>
+    <ModalFrame
+      role="dialog"
+      title={title}
+      onDismiss={onClose}
+      style={[styles.frame, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <Rising
         still={still}

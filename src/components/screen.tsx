@@ -1,18 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useBackKey } from '@/platform/back-key';
 import { COLUMN, space } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 
 import { Covered } from './covered';
 import { IconKey } from './key';
+import { useViewChange } from './stray-taps';
 import { Text } from './text';
 import { ToastClearance } from './toast-host';
 
 interface ScreenProps {
   title: string;
-  /** Left out on the first screen. */
+  /** Left out on the first screen. Android's back button and Escape call it too. */
   onBack?: () => void;
   /** Keys at the top right. */
   keys?: ReactNode;
@@ -24,13 +27,16 @@ interface ScreenProps {
 
 export function Screen({ title, onBack, keys, footer, panel, children }: ScreenProps): ReactElement {
   const styles = useStyles();
+  const main = useRef<View>(null);
+  useBackKey(main, useIsFocused() && !panel ? onBack : undefined);
+  useViewChange(title);
   return (
     <Covered by={panel}>
       <SafeAreaView style={styles.ground}>
-        <View role="main" style={styles.column}>
+        <View ref={main} role="main" style={styles.column}>
           <View style={styles.bar}>
             {onBack && <IconKey name="Back" icon="chevron-left" onPress={onBack} />}
-            <Text role="heading" kind={onBack ? 'heading' : 'title'} style={styles.title}>
+            <Text role="heading" kind={onBack ? 'heading' : 'title'} numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             {keys}

@@ -6,8 +6,6 @@ import { themed } from '@/theme/theme';
 
 import { Touchable, type TouchableProps } from './touchable';
 
-export const INSTANT_PRESS = { delayPressIn: 0 } as object;
-
 export interface TappableProps extends Omit<TouchableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;

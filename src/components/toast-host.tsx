@@ -12,6 +12,7 @@ import { themed } from '@/theme/theme';
 
 import { Icon } from './icon';
 import { FlatButton } from './row';
+import { noteViewChange } from './stray-taps';
 import { Text } from './text';
 import { dismissToast, isShowing, useToasts, type Toast } from './toast';
 
@@ -56,6 +57,7 @@ function ToastCard({ toast, room }: { toast: Toast; room?: number }): ReactEleme
             ink="onToast"
             pressedStyle={styles.pressed}
             onPress={() => {
+              noteViewChange();
               if (isShowing(toast)) dismissToast();
               run();
             }}

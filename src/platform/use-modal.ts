@@ -1,22 +1,15 @@
 import { useIsFocused, useNavigation, useRoute } from 'expo-router';
-import { useEffect, useEffectEvent, type RefObject } from 'react';
-import { BackHandler, Keyboard, type View } from 'react-native';
+import { useEffect, type RefObject } from 'react';
+import { Keyboard, type View } from 'react-native';
 
+import { useBackKey } from './back-key';
 import { swipeBackOptions } from './swipe-back';
 
 /** While a panel or dialog is open, Android's back button closes it, and iOS's swipe cannot take its screen away. */
-export function useModal(_frame: RefObject<View | null>, onDismiss: () => void): void {
-  const dismiss = useEffectEvent(onDismiss);
+export function useModal(frame: RefObject<View | null>, onDismiss: () => void): void {
   // A file that is handed over opens its review above an open panel.
   const inFront = useIsFocused();
-  useEffect(() => {
-    if (!inFront) return undefined;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => back.remove();
-  }, [inFront]);
+  useBackKey(frame, inFront ? onDismiss : undefined);
 
   const navigation = useNavigation();
   const swipes = swipeBackOptions(useRoute().name).gestureEnabled;

@@ -12,21 +12,15 @@ interface ReadoutValueProps {
   testID: string;
 }
 
-// The fit assumes that a line can break anywhere. A phone breaks at spaces, and shrinks further instead.
-const BREAK_ANYWHERE = Platform.OS === 'web' ? ({ lineBreak: 'anywhere' } as TextStyle) : undefined;
+// The fit breaks a line anywhere. A browser can be told to; a phone would break at spaces, so it is given the lines.
+const BREAKS_ANYWHERE = Platform.OS === 'web' && ({ lineBreak: 'anywhere' } as TextStyle);
 
 /** Shrinks or wraps to fit its box, and is never cut off. */
 export function ReadoutValue({ text, face, width, height, testID }: ReadoutValueProps): ReactElement {
   const { style, lines } = fitReadout(text, face, width, height);
-  const shrinking = Platform.OS !== 'web' && { adjustsFontSizeToFit: true, numberOfLines: lines };
   return (
-    <Text
-      testID={testID}
-      ink="readoutValue"
-      allowFontScaling={false}
-      {...shrinking}
-      style={[style, BREAK_ANYWHERE]}>
-      {text}
+    <Text testID={testID} ink="readoutValue" allowFontScaling={false} style={[style, BREAKS_ANYWHERE]}>
+      {BREAKS_ANYWHERE ? text : lines.join('\n')}
     </Text>
   );
 }

@@ -21,7 +21,7 @@ test.each([
     inks.flatMap((ink) => grounds.map((ground) => [palette[ink], palette[ground]]));
   const pairs = [
     ...on(['text', 'secondary', 'action', 'destructive', 'good', 'circle'], ['panel', 'card', 'pressed']),
-    ...on(['text'], ['bodyTop', 'bodyBottom', 'plate']),
+    ...on(['text'], ['bodyTop', 'bodyBottom', 'plate', 'selection']),
     ...on(['readoutValue', 'readoutCaption'], ['readout', 'readoutPressed']),
     ...on(['onToast'], ['toast', 'toastPressed']),
     ...on(['onSelected'], ['selected']),

@@ -1,4 +1,4 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
 
 import { MANUAL_TEXT_SCALE } from '@/platform/text-scale';
 
@@ -56,6 +56,13 @@ export const iconSizes = { small: 18, medium: 24, large: 34 } as const;
 /** Doto and IBM Plex Mono both advance this much of their size for each character. */
 export const MONO_ADVANCE = 0.6;
 
-export function monoWidth(text: string): number {
-  return text.length * ROLES.mono.size * MONO_ADVANCE;
+/** The most that a character of this many ems takes. Android rounds the size, then the character, up to a pixel. */
+export function drawnWidth(ems: number, size: number): number {
+  if (Platform.OS !== 'android') return ems * size;
+  const density = PixelRatio.get();
+  return Math.ceil(ems * Math.ceil(size * density)) / density;
+}
+
+export function monoWidth(text: string, scale = 1): number {
+  return text.length * drawnWidth(MONO_ADVANCE, ROLES.mono.size * scale);
 }

@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { DialogHost } from '@/components/dialog';
 import { ICON_FONT } from '@/components/icon';
+import { StrayTapGuard } from '@/components/stray-tap-guard';
 import { ToastHost } from '@/components/toast-host';
 import { Waiting } from '@/components/waiting';
 import { deleteOldExports } from '@/platform/file-copies';
@@ -57,7 +58,9 @@ function OpenApp(): ReactElement {
     <ThemeProvider choice={theme}>
       <GestureHandlerRootView style={styles.fill}>
         <KeyboardProvider preload={false}>
-          <Screens />
+          <StrayTapGuard>
+            <Screens />
+          </StrayTapGuard>
         </KeyboardProvider>
       </GestureHandlerRootView>
     </ThemeProvider>

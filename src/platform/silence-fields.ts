@@ -1,0 +1,2 @@
+// Only Android clicks when a field is tapped.
+export {};
