@@ -1,19 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
-import { chooseCamera, switchCamera } from '@/domain/slate/cameras';
-import { liveCounter } from '@/domain/cards/counters';
-import { createDay } from '@/domain/records/days';
+import { setCounter } from '@/commands/cameras';
+import { perform } from '@/commands/command';
+import { addDay, proposedDay } from '@/commands/days';
+import { addProject } from '@/commands/projects';
+import { logTake } from '@/commands/slate';
+import { currentTake, editTake } from '@/commands/takes';
+import { undo, undoName } from '@/commands/undo';
 import { formatLabel } from '@/domain/cards/file-label';
-import { logTake, undoLastTake } from '@/domain/slate/logging';
-import { createProject } from '@/domain/records/projects';
-import { setCounter } from '@/domain/slate/slate';
-import { editTake } from '@/domain/records/take-edits';
-import { completeFile } from '@/domain/transfer/arrivals';
-import { readProjectFile } from '@/domain/transfer/read-file';
-import { daysOf } from '@/store/library';
+import { clipsIn } from '@/domain/slate/day-log';
+import { groupRemoved, labelsOf } from '@/domain/slate/takes';
 import { Logbook } from '@/store/logbook';
-import { selectCameraHasRolled } from '@/store/queries';
-import { applyImport, prepareExport, previewImport } from '@/store/transfer';
 
 import { openTestDatabase } from './sqlite';
 
@@ -25,56 +20,87 @@ export function picked(content, name = 'project.takelog') {
   return { name, size: bytes.length, read: async () => bytes };
 }
 
-/** One phone's logbook on real SQLite, driven through the rules with no screens. */
+/** One phone's logbook on real SQLite, driven through the app's commands with no screens. */
 export class Device {
   db;
   book;
+  /** The day that `do`, `log` and `undo` act on. */
+  dayId;
 
-  /** Devices may share a clock. Each reading is a second after the last. */
+  /** Devices may share a clock. Each action is a second after the last. */
   constructor(readonly clock = { now: Date.UTC(2025, 2, 4, 8) }) {}
 
   static async start(clock?, bytes?) {
     const device = new Device(clock);
-    device.db = await openTestDatabase(bytes);
-    device.book = await Logbook.open(device.db);
+    await device.launch(bytes);
     return device;
   }
 
   /** With a project and its first day open. */
   static async shooting(counter?, clock?) {
     const device = await Device.start(clock);
-    await device.book.openDay(device.addDay(device.addProject()).id);
-    if (counter) device.act((slate, now) => setCounter(slate, counter, now));
+    await device.open(device.addDay(device.addProject()));
+    if (counter) device.do(setCounter('A', counter));
     return device;
   }
 
-  get now() {
-    return (this.clock.now += 1000);
+  async launch(bytes) {
+    this.db = await openTestDatabase(bytes);
+    this.book = await Logbook.open(this.db, { clock: () => this.clock.now });
+  }
+
+  async restart() {
+    await this.book.flush();
+    await this.launch(this.db.close());
+    if (this.book.held.day(this.dayId)) await this.open({ id: this.dayId });
+  }
+
+  /** Loads the day's project, as its slate does. */
+  async open({ id }) {
+    this.dayId = id;
+    await this.book.loadProject(this.book.held.day(id).projectId);
+  }
+
+  /** The logbook, a second later. */
+  get later() {
+    this.clock.now += 1000;
+    return this.book;
   }
 
   get slate() {
-    return this.book.slate;
+    return this.book.slateOf(this.dayId);
   }
 
   get project() {
     return this.book.state.projects[0];
   }
 
+  /** Each camera's next file. */
+  get nextLabels() {
+    return this.slate.state.lines.map(({ file }) => formatLabel(file));
+  }
+
   get nextLabel() {
-    return formatLabel(liveCounter(this.slate.day, this.slate.days));
+    return this.nextLabels.join(' ');
   }
 
-  /** Oldest first. */
+  /** Each take's labels, oldest first. */
   get labels() {
-    return this.slate.takes.map((take) => take.fileLabel).reverse();
+    return this.slate.takes.map((take) => labelsOf(take).join(' ')).reverse();
   }
 
-  async restart() {
-    await this.book.flush();
-    const dayId = this.slate?.day.id;
-    this.db = await openTestDatabase(this.db.close());
-    this.book = await Logbook.open(this.db);
-    if (dayId) await this.book.openDay(dayId);
+  get removed() {
+    return groupRemoved(this.book.state.logs.get(this.dayId).removed);
+  }
+
+  get undoName() {
+    return undoName(this.book, this.dayId);
+  }
+
+  /** Every clip on the device, removed ones too. */
+  async clips() {
+    await this.book.loadDays([...this.book.state.days.keys()]);
+    return [...this.book.state.logs.values()].flatMap(clipsIn);
   }
 
   async stored() {
@@ -83,71 +109,38 @@ export class Device {
   }
 
   addProject(name = 'Night Swim', details = {}) {
-    const { projects, settings } = this.book.state;
-    const all = { name, productionTitle: '', director: '', defaultCamera: '', ...details };
-    const project = createProject(randomUUID(), projects, all, settings.deviceId, this.now);
-    this.book.commit({ projects: [project] });
-    return project;
+    return addProject(this.later, { name, productionTitle: '', director: '', defaultCamera: '', ...details });
   }
 
   addDay(project = this.project, details = {}) {
-    const days = daysOf(this.book.state.days, project.id);
-    const all = { date: '2025-03-04', dayNumber: days.length + 1, unit: '', camera: 'A', ...details };
-    const day = createDay(randomUUID(), project.id, days, all, this.now);
-    this.book.commit({ days: [day] });
-    return day;
+    return addDay(this.later, project.id, {
+      ...proposedDay(this.book, project.id),
+      date: '2025-03-04',
+      ...details,
+    });
   }
 
-  act(rule) {
-    this.book.commit(rule(this.slate, this.now));
+  /** On a loaded day each command has taken effect when this returns. Await it to catch their errors. */
+  do(...commands) {
+    return Promise.all(commands.map((command) => perform(this.later, this.dayId, command)));
   }
 
   log(rating = 'good') {
-    const { take, change } = logTake(this.slate, {
-      id: randomUUID(),
-      rating,
-      settings: this.book.state.settings,
-      now: this.now,
-    });
-    this.book.commit(change);
-    return take;
+    this.do(logTake(rating));
+    const { clips } = this.book.state.histories.get(this.dayId).at(-1).revision;
+    return this.take({ clips: clips.map(({ after }) => after) });
   }
 
   undo() {
-    const undone = undoLastTake(this.slate, this.now);
-    this.book.commit(undone.change);
-    return undone;
+    return undo(this.later, this.dayId);
   }
 
-  take(id) {
-    return this.slate.takes.find((take) => take.id === id);
+  /** The take as it is now. */
+  take(take) {
+    return currentTake(this.slate, take);
   }
 
-  edit({ id }, edit) {
-    this.book.commit({ takes: [editTake(this.take(id), edit, this.now)] });
-  }
-
-  async switchTo(camera) {
-    const { day, takes } = this.slate;
-    const rolled =
-      takes.some((take) => take.camera === day.camera) ||
-      (await this.book.query((db) => selectCameraHasRolled(db, day)));
-    this.act((slate, now) => switchCamera(slate, chooseCamera(slate, camera, rolled), now));
-  }
-
-  async export(dayId?, kind = 'project', project = this.project) {
-    return Buffer.from((await prepareExport(this.book, kind, project, dayId)).bytes).toString();
-  }
-
-  async review(content) {
-    return previewImport(this.book, completeFile(await readProjectFile(picked(content))));
-  }
-
-  async import(content, project = 'merge', days = {}) {
-    const dayId = this.slate?.day.id;
-    const arrivals = completeFile(await readProjectFile(picked(content)));
-    const summary = await applyImport(this.book, arrivals, { project, days: new Map(Object.entries(days)) });
-    if (dayId) await this.book.openDay(dayId);
-    return summary;
+  edit(take, edit) {
+    return this.do(editTake(take, edit));
   }
 }

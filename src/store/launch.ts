@@ -7,6 +7,8 @@ import { NewerDatabaseError } from './migrations';
 
 export type Launch =
   | { status: 'opening' }
+  /** `done` runs from 0 to 1. */
+  | { status: 'upgrading'; done: number }
   | { status: 'other-tab' }
   | { status: 'newer' }
   | { status: 'failed'; cause: string }
@@ -20,7 +22,8 @@ export async function launch(): Promise<void> {
   show({ status: 'opening' });
   try {
     const db = await openDatabase(() => show({ status: 'other-tab' }));
-    show({ status: 'ready', logbook: await Logbook.open(db) });
+    const onUpgrade = (done: number): void => show({ status: 'upgrading', done });
+    show({ status: 'ready', logbook: await Logbook.open(db, { onUpgrade }) });
   } catch (error) {
     show(
       error instanceof NewerDatabaseError

@@ -1,79 +1,189 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { assertValid, byId, type Change } from '@/domain/records/change';
-import { startLog } from '@/domain/slate/day-log';
-import { defaultSettings, type Take } from '@/domain/records/schemas';
+import { assertValid, groupBy, isEmpty, type Change, type Held } from '@/domain/records/change';
+import { stampChange } from '@/domain/records/edits';
+import { revisionOf, type Revision } from '@/domain/records/revisions';
+import type { Day } from '@/domain/records/schemas';
+import { logOf, type DayLog } from '@/domain/slate/day-log';
+import { stateOf } from '@/domain/slate/following';
+import type { Context } from '@/domain/slate/logging';
+import type { ProjectIndex } from '@/domain/slate/project-index';
 import type { Slate } from '@/domain/slate/slate';
 import { newId } from '@/platform/ids';
 import type { Database } from '@/platform/sqlite';
 
-import { applyChange, daysOf, inUserOrder, type Library } from './library';
-import { migrate } from './migrations';
-import { selectLibrary, selectTakes } from './queries';
+import { withBookkeeping, type Source } from './bookkeeping';
+import { withoutDays, type Histories } from './history';
+import { applyChange, changedLogs, daysOf, type Library } from './library';
+import { LoadedClips } from './loaded-clips';
+import { openLibrary } from './open-library';
+import { selectClips } from './queries';
 import { Queue } from './queue';
 import { writeChange } from './write-change';
 
 export const SETTINGS_ID = 'settings';
 
+// Small enough that a take never waits long behind a read, and that a tap's frame is not held up.
+const TAKES_PER_READ = 500;
+
 export interface LogbookState extends Library {
-  /** Ids of the records whose last change could not be written. Empty while all is well. */
+  histories: Histories;
+  /** Counts changes, so that an offer to undo one can end with the next. */
+  version: number;
+  /** Ids of the records whose last change has failed or has waited a second. Empty while all is well. */
   unsaved: ReadonlySet<string>;
+  saveFailed: boolean;
+}
+
+interface Options {
+  clock?: () => number;
+  onUpgrade?: (done: number) => void;
 }
 
 function touchedIds(change: Change): string[] {
   return [
-    ...[change.projects, change.days, change.takes].flatMap((records) => records?.map(({ id }) => id) ?? []),
-    ...[change.removedProjects, change.removedDays, change.removedTakes].flatMap((ids) => ids ?? []),
+    ...[change.projects, change.days, change.clips].flatMap((records) => records?.map(({ id }) => id) ?? []),
     ...(change.settings ? [SETTINGS_ID] : []),
   ];
 }
 
-async function loadLibrary(db: Database): Promise<Library> {
-  const [[stored], projects, days, stats] = await selectLibrary(db);
-  const settings = stored ?? defaultSettings(newId());
-  if (!stored) await writeChange(db, { settings });
-  return {
-    settings,
-    projects: inUserOrder(projects),
-    days: byId(days),
-    stats: new Map(stats),
-    log: undefined,
-  };
+function inBatches(days: readonly Day[]): string[][] {
+  let takes = 0;
+  const batches = groupBy(days, (day) =>
+    String(Math.floor((takes += day.figures.takeCount) / TAKES_PER_READ)),
+  );
+  return [...batches.values()].map((batch) => batch.map(({ id }) => id));
 }
 
 /** The records as the user has them: in memory at once, and in SQLite straight after. */
 export class Logbook {
   readonly store: StoreApi<LogbookState>;
+  readonly held: Held = {
+    project: (id) => this.state.projects.find((project) => project.id === id),
+    day: (id) => this.state.days.get(id),
+    clip: (id) => this.clips.find(id),
+  };
+  private readonly clips = new LoadedClips();
   private readonly queue: Queue;
 
-  private constructor(db: Database, library: Library) {
-    this.store = createStore<LogbookState>(() => ({ ...library, unsaved: new Set() }));
-    this.queue = new Queue(db, (unsaved) => {
+  private constructor(
+    db: Database,
+    library: Library,
+    readonly now: () => number,
+  ) {
+    const start = {
+      ...library,
+      histories: new Map(),
+      version: 0,
+      unsaved: new Set<string>(),
+      saveFailed: false,
+    };
+    this.store = createStore<LogbookState>(() => start);
+    this.queue = new Queue(db, (unsaved, saveFailed) => {
       if (unsaved.length + this.state.unsaved.size === 0) return;
-      this.store.setState({ unsaved: new Set(unsaved.flatMap(touchedIds)) });
+      this.store.setState({ unsaved: new Set(unsaved.flatMap(touchedIds)), saveFailed });
     });
   }
 
-  static async open(db: Database): Promise<Logbook> {
-    await migrate(db);
-    return new Logbook(db, await loadLibrary(db));
+  static async open(
+    db: Database,
+    { clock = () => Date.now(), onUpgrade = () => {} }: Options = {},
+  ): Promise<Logbook> {
+    return new Logbook(db, await openLibrary(db, clock(), onUpgrade), clock);
   }
 
   get state(): LogbookState {
     return this.store.getState();
   }
 
-  /** The open day, as of this instant. */
-  get slate(): Slate | undefined {
-    const { days, log } = this.state;
-    const day = log && days.get(log.dayId);
-    return day && { day, days: daysOf(days, day.projectId), takes: log.takes };
+  context(): Context {
+    return { now: this.now(), settings: this.state.settings, newId };
   }
 
-  commit(change: Change): void {
-    assertValid(change);
+  /** Covers the project's days that are loaded. */
+  indexOf(projectId: string): ProjectIndex {
+    return this.clips.indexOf(this.state, projectId);
+  }
+
+  /** A day as of this instant. Undefined if it does not exist or is not loaded. */
+  slateOf(dayId: string): Slate | undefined {
+    const { logs } = this.state;
+    const day = this.held.day(dayId);
+    const project = day && this.held.project(day.projectId);
+    const takes = logs.get(dayId)?.takes;
+    if (!day || !project || !takes) return undefined;
+    const days = daysOf(this.state.days, project.id);
+    const index = this.indexOf(project.id);
+    return { project, day, days, state: stateOf(day, days), takes, logs, index, clip: this.held.clip };
+  }
+
+  /** Brings the days' clips into memory, where they stay. It reads a few days at a time, in the order given. */
+  async loadDays(dayIds: readonly string[]): Promise<void> {
+    const missing = (ids: readonly string[]): Day[] =>
+      ids.flatMap((id) => (this.state.logs.has(id) ? [] : (this.held.day(id) ?? [])));
+    for (const batch of inBatches(missing(dayIds))) {
+      await this.queue.run(async (db) => {
+        const ids = missing(batch).map(({ id }) => id);
+        if (ids.length === 0) return;
+        const clips = await selectClips(db, ids);
+        const byDay = groupBy(clips, (clip) => clip.dayId);
+        const logs = new Map(this.state.logs);
+        for (const id of ids) logs.set(id, logOf(byDay.get(id) ?? []));
+        this.clips.put(this.state, clips);
+        this.store.setState({ logs });
+      });
+    }
+  }
+
+  /** The latest days come first, as they are the most likely to matter. */
+  loadProject(projectId: string): Promise<void> {
+    return this.loadDays(
+      daysOf(this.state.days, projectId)
+        .map(({ id }) => id)
+        .reverse(),
+    );
+  }
+
+  /** The change with its edits stamped, and without the records that it leaves as they are. */
+  stamped(change: Change): Change {
+    return stampChange(change, this.held, this.now());
+  }
+
+  /**
+   * Stamps a change that deletes nothing, shows it, and queues it as one transaction.
+   * Returns what it did, or undefined if it changed nothing.
+   */
+  commit(edit: Change): Revision | undefined {
+    const stamped = this.stamped(edit);
+    if (isEmpty(stamped)) return undefined;
+    const { change, logs } = this.prepare(stamped, 'here');
+    const revision = revisionOf(stamped, this.held);
+    const library = applyChange(this.state, change, logs);
     this.queue.write(change);
-    this.store.setState(applyChange(this.state, change));
+    this.clips.put(library, change.clips ?? []);
+    this.store.setState({ ...library, version: this.state.version + 1 });
+    return revision;
+  }
+
+  /**
+   * Writes a plan's change as it is, before anything shows, so that a failure changes nothing.
+   * The days whose clips it changes must be loaded. The days that it changes lose their history.
+   */
+  async transact<Plan extends { change: Change }>(makePlan: () => Plan): Promise<Plan> {
+    if (!(await this.flush())) throw new Error('Earlier changes are not saved yet.');
+    return this.queue.run(async (db) => {
+      const plan = makePlan();
+      if (isEmpty(plan.change)) return plan;
+      const { change, logs } = this.prepare(plan.change, 'elsewhere');
+      await writeChange(db, change);
+      const library = applyChange(this.state, change, logs);
+      this.clips.reshape(library, change);
+      const { histories, version } = this.state;
+      const gone = [...histories.keys()].filter((dayId) => !library.days.has(dayId));
+      const changed = new Set([...gone, ...(change.days ?? []).map(({ id }) => id)]);
+      this.store.setState({ ...library, histories: withoutDays(histories, changed), version: version + 1 });
+      return plan;
+    });
   }
 
   /** Writes whatever is still pending, in order. False if that fails. */
@@ -85,38 +195,9 @@ export class Logbook {
     return this.queue.run(select);
   }
 
-  openDay(dayId: string): Promise<void> {
-    return this.queue.run(async (db) => {
-      if (this.state.log?.dayId === dayId) return;
-      const takes = this.withPending(await selectTakes(db, 'dayId', [dayId]), [dayId]);
-      this.store.setState({ log: startLog(dayId, takes) });
-    });
-  }
-
-  /** Includes takes that could not be written, so that a full phone can still hand them on. */
-  takesOf(dayIds: readonly string[]): Promise<Take[]> {
-    return this.queue.run(async (db) => this.withPending(await selectTakes(db, 'dayId', dayIds), dayIds));
-  }
-
-  /** Plans against the stored data and writes it before anything shows. A failure changes nothing. */
-  async transact<Plan extends { change: Change }>(makePlan: (db: Database) => Promise<Plan>): Promise<Plan> {
-    if (!(await this.flush())) throw new Error('Earlier changes are not saved yet.');
-    return this.queue.run(async (db) => {
-      const plan = await makePlan(db);
-      assertValid(plan.change);
-      await writeChange(db, plan.change);
-      this.store.setState(await loadLibrary(db));
-      return plan;
-    });
-  }
-
-  private withPending(stored: Take[], dayIds: readonly string[]): Take[] {
-    if (this.queue.pending.length === 0) return stored;
-    const takes = byId(stored);
-    for (const change of this.queue.pending) {
-      for (const take of change.takes ?? []) if (dayIds.includes(take.dayId)) takes.set(take.id, take);
-      for (const id of change.removedTakes ?? []) takes.delete(id);
-    }
-    return [...takes.values()];
+  private prepare(change: Change, source: Source): { change: Change; logs: Map<string, DayLog> } {
+    assertValid(change);
+    const logs = changedLogs(this.state, change, this.held);
+    return { change: withBookkeeping(this.state, change, logs, source, this.now()), logs };
   }
 }

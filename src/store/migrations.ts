@@ -1,9 +1,12 @@
 import type { Database } from '@/platform/sqlite';
 
+import { toSchema3 } from './schema-3';
 import { inTransaction } from './transaction';
 
+type Migration = string | ((db: Database) => Promise<void>);
+
 /** Entry n takes the schema from version n to n + 1. Add to the end; never edit a released entry. */
-export const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly Migration[] = [
   `
   CREATE TABLE projects (
     id TEXT PRIMARY KEY NOT NULL,
@@ -97,11 +100,16 @@ export const MIGRATIONS: readonly string[] = [
       lastLoggedAt = (SELECT ifnull(max(loggedAt), '') FROM takes WHERE dayId = old.dayId) WHERE id = old.dayId;
   END;
   `,
+  toSchema3,
 ];
 
 export class NewerDatabaseError extends Error {}
 
-export async function migrate(db: Database, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+export async function migrate(
+  db: Database,
+  onUpgrade: () => void = () => {},
+  migrations: readonly Migration[] = MIGRATIONS,
+): Promise<void> {
   const version =
     (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (version > migrations.length) throw new NewerDatabaseError(`The log has schema version ${version}.`);
@@ -109,8 +117,12 @@ export async function migrate(db: Database, migrations: readonly string[] = MIGR
   await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA journal_mode = TRUNCATE');
   // Without this, iOS leaves a commit in the drive's cache, where a power loss can undo it.
   await db.execAsync('PRAGMA fullfsync = ON');
-  for (const [index, sql] of migrations.entries()) {
-    if (index >= version)
-      await inTransaction(db, () => db.execAsync(`${sql}; PRAGMA user_version = ${index + 1}`));
+  for (const [index, migration] of migrations.entries()) {
+    if (index < version) continue;
+    if (version > 0) onUpgrade();
+    await inTransaction(db, async () => {
+      await (typeof migration === 'string' ? db.execAsync(migration) : migration(db));
+      await db.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 }

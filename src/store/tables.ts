@@ -1,16 +1,13 @@
-import { cameraKey } from '@/domain/cards/counters';
-import { fileKey } from '@/domain/cards/file-label';
 import {
+  clipSchema,
   daySchema,
   projectSchema,
   settingsSchema,
-  takeSchema,
+  type Clip,
   type Day,
   type Project,
   type Settings,
-  type Take,
 } from '@/domain/records/schemas';
-import { setupKey } from '@/domain/slate/setups';
 
 /**
  * Rows cross to and from SQLite as one JSON text. That is ten times faster than row by row,
@@ -24,8 +21,8 @@ export interface Table<T> {
   select: string;
 }
 
-const JSON_COLUMNS = new Set(['counters', 'editedAt']);
-const BOOLEAN_COLUMNS = new Set(['autofillEnabled', 'hapticsEnabled']);
+const JSON_COLUMNS = new Set(['cameras', 'counters', 'descriptions', 'editedAt', 'figures']);
+const BOOLEAN_COLUMNS = new Set(['autofillEnabled', 'hapticsEnabled', 'followsSetup', 'followsCameras']);
 
 function table<T>(
   name: string,
@@ -37,6 +34,8 @@ function table<T>(
   const columns = [...fields, ...Object.keys(derived)];
   const read = (field: string): string => {
     if (BOOLEAN_COLUMNS.has(field)) return `json(iif(${field}, 'true', 'false'))`;
+    // SQLite writes a real number with 15 digits, and a place between two takes can need 17.
+    if (field === 'place') return `json(printf('%!.17g', place))`;
     return JSON_COLUMNS.has(field) ? `json(${field})` : field;
   };
   return {
@@ -54,10 +53,4 @@ function table<T>(
 export const projectsTable = table<Project>('projects', projectSchema.shape);
 export const daysTable = table<Day>('shoot_days', daySchema.shape);
 export const settingsTable = table<Settings>('settings', settingsSchema.shape, { id: () => 1 });
-
-// SQLite folds only ASCII case, so the keys for look-ups come from the same rules as the slate's.
-export const takesTable = table<Take>('takes', takeSchema.shape, {
-  setupKey: (take) => setupKey(take.scene, take.shot),
-  cameraKey: (take) => cameraKey(take.camera),
-  labelKey: (take) => fileKey(take.fileLabel),
-});
+export const clipsTable = table<Clip>('takes', clipSchema.shape);

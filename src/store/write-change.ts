@@ -1,7 +1,7 @@
 import type { Change } from '@/domain/records/change';
 import type { Database } from '@/platform/sqlite';
 
-import { daysTable, projectsTable, settingsTable, takesTable, type Table } from './tables';
+import { daysTable, projectsTable, settingsTable, clipsTable, type Table } from './tables';
 import { inTransaction } from './transaction';
 
 const ROWS_PER_STATEMENT = 2000;
@@ -13,7 +13,7 @@ async function upsert<T>(db: Database, table: Table<T>, records: readonly T[] = 
   }
 }
 
-async function remove(
+async function deleteRows(
   db: Database,
   table: 'projects' | 'shoot_days' | 'takes',
   ids: readonly string[] = [],
@@ -27,10 +27,10 @@ export function writeChange(db: Database, change: Change): Promise<void> {
     await upsert(db, settingsTable, change.settings && [change.settings]);
     await upsert(db, projectsTable, change.projects);
     await upsert(db, daysTable, change.days);
-    await upsert(db, takesTable, change.takes);
-    // Removals come last, so that days have left a merged project before it cascades.
-    await remove(db, 'takes', change.removedTakes);
-    await remove(db, 'shoot_days', change.removedDays);
-    await remove(db, 'projects', change.removedProjects);
+    await upsert(db, clipsTable, change.clips);
+    // Deletions come last, so that days have left a merged project before it cascades.
+    await deleteRows(db, 'takes', change.deletedClips);
+    await deleteRows(db, 'shoot_days', change.deletedDays);
+    await deleteRows(db, 'projects', change.deletedProjects);
   });
 }

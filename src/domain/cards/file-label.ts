@@ -1,9 +1,11 @@
 import { LIMITS } from '../records/fields';
-import { fileCountSchema, type FileCount, type Take } from '../records/schemas';
+import { fileCountSchema, type FileCount, type Clip } from '../records/schemas';
 
 export const FIRST_FILE: FileCount = { prefix: 'C', number: 1, padding: 4 };
 
-export type TakeFile = Pick<Take, 'fileLabel' | 'filePrefix' | 'fileNumber' | 'filePadding'>;
+export type ClipFile = Pick<Clip, 'fileLabel' | 'filePrefix' | 'fileNumber' | 'filePadding'>;
+
+export const NO_FILE: ClipFile = { fileLabel: '', filePrefix: null, fileNumber: null, filePadding: null };
 
 export function formatLabel({ prefix, number, padding }: FileCount): string {
   return prefix + String(number).padStart(padding, '0');
@@ -26,7 +28,7 @@ export function outgrowsDigits({ number, padding }: FileCount): boolean {
   return String(number).length > padding;
 }
 
-export function takeFile(count: FileCount): TakeFile {
+export function clipFile(count: FileCount): ClipFile {
   return {
     fileLabel: formatLabel(count),
     filePrefix: count.prefix,
@@ -35,7 +37,7 @@ export function takeFile(count: FileCount): TakeFile {
   };
 }
 
-export function countOf(file: Partial<TakeFile>): FileCount | undefined {
+export function countOf(file: Partial<ClipFile>): FileCount | undefined {
   const { filePrefix: prefix, fileNumber: number, filePadding: padding } = file;
   return prefix == null || number == null || padding == null ? undefined : { prefix, number, padding };
 }
@@ -49,7 +51,7 @@ function readDigits(prefix: string, digits: string, padding: number): FileCount 
 }
 
 /** Splits a typed or imported label, keeping a known prefix and padding where they still fit. */
-export function readLabel(label: string, known?: FileCount): TakeFile {
+export function readLabel(label: string, known?: FileCount): ClipFile {
   const run = /\d*$/.exec(label)?.[0] ?? '';
   // Where a folder number runs into the counter, as in P1001342, the counter is four digits.
   const digits = run.length > LIMITS.padding ? run.slice(-4) : run;
@@ -57,7 +59,5 @@ export function readLabel(label: string, known?: FileCount): TakeFile {
     (known && label.startsWith(known.prefix)
       ? readDigits(known.prefix, label.slice(known.prefix.length), known.padding)
       : undefined) ?? readDigits(label.slice(0, label.length - digits.length), digits, digits.length);
-  return count
-    ? takeFile(count)
-    : { fileLabel: label, filePrefix: null, fileNumber: null, filePadding: null };
+  return count ? clipFile(count) : { ...NO_FILE, fileLabel: label };
 }

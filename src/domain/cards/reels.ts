@@ -50,3 +50,9 @@ export function proposeFirstFile(camera: string, model: FileCount): FileCount {
   const index = cased.padEnd(modelLetters.length + modelGap.length, '_');
   return { prefix: index + '1'.padStart(reel.length, '0') + clip, number: 1, padding: model.padding };
 }
+
+/** "A001" for the label A001C042, or undefined when it has no reel. */
+export function reelOf(label: string): string | undefined {
+  const [, letters, gap, reel] = CINEMA_PREFIX.exec(label.replace(/\d+$/, '')) ?? [];
+  return reel && `${letters}${gap}${reel}`;
+}

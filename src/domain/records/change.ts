@@ -2,29 +2,46 @@ import {
   daySchema,
   projectSchema,
   settingsSchema,
-  takeSchema,
+  clipSchema,
   type Day,
   type Project,
   type Settings,
-  type Take,
+  type Clip,
 } from './schemas';
 
 /** What one action does to the records. It is stored whole or not at all. */
 export interface Change {
   projects?: readonly Project[];
   days?: readonly Day[];
-  takes?: readonly Take[];
+  clips?: readonly Clip[];
   settings?: Settings;
-  removedProjects?: readonly string[];
-  removedDays?: readonly string[];
-  removedTakes?: readonly string[];
+  // These go for good, with all that they hold. Removing a take only sets `removedAt` on its clips.
+  deletedProjects?: readonly string[];
+  deletedDays?: readonly string[];
+  deletedClips?: readonly string[];
+}
+
+/** Finds the version of a record that this device holds now. */
+export interface Held {
+  project(id: string): Project | undefined;
+  day(id: string): Day | undefined;
+  clip(id: string): Clip | undefined;
+}
+
+export function isEmpty(change: Change): boolean {
+  return Object.values(change).every((part) => part === undefined || part.length === 0);
+}
+
+/** For a field's value, which is plain data whose keys keep their order. */
+export function sameValue(a: unknown, b: unknown): boolean {
+  return a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 }
 
 /** Throws unless every record could be exported and imported again. */
 export function assertValid(change: Change): void {
   change.projects?.forEach((project) => projectSchema.parse(project));
   change.days?.forEach((day) => daySchema.parse(day));
-  change.takes?.forEach((take) => takeSchema.parse(take));
+  change.clips?.forEach((clip) => clipSchema.parse(clip));
   if (change.settings) settingsSchema.parse(change.settings);
 }
 
@@ -45,7 +62,10 @@ export function groupBy<T>(items: Iterable<T>, keyOf: (item: T) => string): Map<
   return groups;
 }
 
-/** The keys of `edit` that would really change `record`. Blank text does not replace unset text. */
-export function changedKeys<T, K extends keyof T>(record: T, edit: Partial<Pick<T, K>>): K[] {
-  return (Object.keys(edit) as K[]).filter((key) => edit[key] !== (record[key] ?? ''));
+/** The record with `edit` applied. Blank text does not replace unset text. */
+export function edited<T extends object>(record: T, edit: Partial<NoInfer<T>>): T {
+  const changed = Object.entries(edit).filter(
+    ([key, value]) => value !== undefined && value !== (record[key as keyof T] ?? ''),
+  );
+  return changed.length === 0 ? record : { ...record, ...Object.fromEntries(changed) };
 }

@@ -2,7 +2,7 @@ import type { Day } from './schemas';
 
 export type DayLabel = Pick<Day, 'date' | 'dayNumber' | 'daySuffix'>;
 
-export function labelKey({ date, dayNumber, daySuffix }: DayLabel): string {
+export function dayLabelKey({ date, dayNumber, daySuffix }: DayLabel): string {
   return `${date} ${dayNumber}${daySuffix}`;
 }
 
@@ -23,21 +23,21 @@ export class DayLabels {
   private readonly nextPlace = new Map<string, number>();
 
   constructor(days: readonly DayLabel[]) {
-    this.taken = new Set(days.map(labelKey));
+    this.taken = new Set(days.map(dayLabelKey));
   }
 
   isFree(label: DayLabel): boolean {
-    return !this.taken.has(labelKey(label));
+    return !this.taken.has(dayLabelKey(label));
   }
 
   /** Returns the day under its own label if that is free, else with the next free suffix. */
   claim<T extends DayLabel>(day: T): T {
-    const bare = labelKey({ ...day, daySuffix: '' });
+    const bare = dayLabelKey({ ...day, daySuffix: '' });
     let place = this.nextPlace.get(bare) ?? 2;
     let claimed = day;
     while (!this.isFree(claimed)) claimed = { ...day, daySuffix: suffixAt(place++) };
     this.nextPlace.set(bare, place);
-    this.taken.add(labelKey(claimed));
+    this.taken.add(dayLabelKey(claimed));
     return claimed;
   }
 

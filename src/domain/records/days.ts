@@ -1,18 +1,17 @@
-import { changedKeys } from './change';
-import { dayFile, latestCounter } from '../cards/counters';
-import { DayLabels, sameDateAndNumber } from './day-labels';
-import { FIRST_FILE, stepNumber } from '../cards/file-label';
+import { withCounter } from '../cards/counters';
+import { stepNumber } from '../cards/file-label';
+import { proposeFile, slateStates, stateOf, unitKey } from '../slate/following';
+import { edited } from './change';
+import { DayLabels, type DayLabel } from './day-labels';
+import { latestDay, NO_FIGURES } from './figures';
 import { compareDays, last } from './order';
 import type { Day, Project, Settings } from './schemas';
-import { proposeFirstFile } from '../cards/reels';
-import { stampAfter, toStamp } from './stamps';
+import { toStamp } from './stamps';
 
 export const FIRST_CAMERA = 'A';
 export const FIRST_SCENE = '1';
 
-export interface DayDetails {
-  date: string;
-  dayNumber: number;
+export interface DayDetails extends DayLabel {
   unit: string;
 }
 
@@ -20,20 +19,31 @@ export interface NewDay extends DayDetails {
   camera: string;
 }
 
+/** On a device that has only been handed days, the unit is that of the last day without a suffix. */
+function usualUnit(days: readonly Day[]): string {
+  const unsuffixed = days.filter((day) => day.daySuffix === '');
+  return (latestDay(days, 'loggedHereAt') ?? last(unsuffixed, compareDays))?.unit ?? '';
+}
+
 export function suggestDay(
   project: Project,
   days: readonly Day[],
   settings: Settings,
   today: string,
+  unit: string = usualUnit(days),
 ): NewDay {
+  const ofUnit = days.filter((day) => unitKey(day) === unitKey({ unit }));
+  const previous = last(ofUnit, compareDays) ?? last(days, compareDays);
+  const lines = previous ? stateOf(previous, days).lines : [];
   return {
     date: today,
     dayNumber: stepNumber(last(days, (a, b) => a.dayNumber - b.dayNumber)?.dayNumber ?? 0, 1),
-    unit: '',
+    daySuffix: '',
+    unit,
     camera:
       (settings.autofillEnabled && settings.autofillCamera) ||
       project.defaultCamera ||
-      (last(days, compareDays)?.camera ?? FIRST_CAMERA),
+      ((lines.find((line) => line.rolling) ?? lines[0])?.camera ?? FIRST_CAMERA),
   };
 }
 
@@ -41,46 +51,33 @@ export function createDay(
   id: string,
   projectId: string,
   days: readonly Day[],
-  details: NewDay,
+  { camera, unit, ...label }: NewDay,
   now: number,
 ): Day {
-  const previous = last(days, compareDays);
-  const file =
-    latestCounter(days, details.camera) ??
-    proposeFirstFile(details.camera, latestCounter(days) ?? FIRST_FILE);
-  return new DayLabels(days).claim({
+  const day = new DayLabels(days).claim<Day>({
     id,
     projectId,
-    ...details,
-    daySuffix: '',
-    unit: details.unit || null,
-    currentScene: previous?.currentScene ?? FIRST_SCENE,
-    currentShot: previous?.currentShot ?? '',
+    ...label,
+    unit: unit || null,
+    currentScene: FIRST_SCENE,
+    currentShot: '',
     nextTakeNumber: 1,
-    ...dayFile(file),
+    followsSetup: true,
+    cameras: [{ name: camera, rolling: true }],
+    followsCameras: true,
     counters: [],
+    nextNote: '',
+    figures: NO_FIGURES,
     editedAt: {},
     createdAt: toStamp(now),
     updatedAt: toStamp(now),
   });
+  const previous = last(days, compareDays);
+  const model = previous && slateStates(days).get(previous.id)?.lines[0]?.file;
+  return withCounter(day, camera, proposeFile(camera, model), 'proposed');
 }
 
-/** `original` is the day as its form opened, so that typing a number and back again keeps its suffix. */
-export function editDay(
-  day: Day,
-  days: readonly Day[],
-  edit: Partial<DayDetails>,
-  now: number,
-  original: Day = day,
-): Day {
-  const keys = changedKeys(day, edit);
-  if (keys.length === 0) return day;
-  const stamp = stampAfter(now, [day.updatedAt, ...Object.values(day.editedAt)]);
-  const edited: Day = { ...day, editedAt: { ...day.editedAt }, updatedAt: stamp };
-  for (const key of keys) {
-    Object.assign(edited, { [key]: edit[key] });
-    edited.editedAt[key === 'unit' ? 'unit' : 'label'] = stamp;
-  }
-  const daySuffix = sameDateAndNumber(edited, original) ? original.daySuffix : '';
-  return new DayLabels(days.filter(({ id }) => id !== day.id)).claim({ ...edited, daySuffix });
+/** If another day has the new date, number and suffix, this one gets the next free suffix. */
+export function editDay(day: Day, days: readonly Day[], edit: Partial<DayDetails>): Day {
+  return new DayLabels(days.filter(({ id }) => id !== day.id)).claim(edited(day, edit));
 }

@@ -7,10 +7,12 @@ export const LIMITS = {
   camera: 20,
   prefix: 40,
   fileLabel: 64,
+  fullName: 255,
   id: 64,
   notes: 2000,
   number: 999_999_999,
   padding: 6,
+  camerasOnSlate: 4,
 } as const;
 
 // SQLite ends text at a NUL, and half a surrogate pair does not survive UTF-8.

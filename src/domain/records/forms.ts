@@ -1,12 +1,20 @@
 import { z } from 'zod';
 
 import { typedNumber } from './fields';
-import { daySchema, fileCountSchema, projectSchema, settingsSchema, takeSchema } from './schemas';
+import {
+  cameraSchema,
+  clipSchema,
+  daySchema,
+  descriptionSchema,
+  fileCountSchema,
+  projectSchema,
+  settingsSchema,
+} from './schemas';
 
 // Forms hold text. Each field's rule is the stored record's own.
 const project = projectSchema.shape;
 const day = daySchema.shape;
-const take = takeSchema.shape;
+const clip = clipSchema.shape;
 
 export const projectForm = z.object({
   name: project.name,
@@ -15,13 +23,29 @@ export const projectForm = z.object({
   defaultCamera: project.defaultCamera.unwrap(),
 });
 
+/** "2", or "2b" for a second day of that number. */
+const typedDayNumber = z
+  .string()
+  .transform((typed) => {
+    const [, dayNumber = '', daySuffix = ''] =
+      /^(.*?)\s*([a-z]*)$/i.exec(typed.normalize('NFKC').trim()) ?? [];
+    return { dayNumber, daySuffix: daySuffix.toLowerCase() };
+  })
+  .transform((typed, context) => {
+    const parsed = z
+      .object({ dayNumber: typedNumber(day.dayNumber), daySuffix: day.daySuffix })
+      .safeParse(typed);
+    if (!parsed.success) context.addIssue('Enter a number from 1, such as 2 or 2b');
+    return parsed.data ?? z.NEVER;
+  });
+
 export const dayForm = z.object({
   date: day.date,
-  dayNumber: typedNumber(day.dayNumber),
+  dayNumber: typedDayNumber,
   unit: day.unit.unwrap(),
 });
 
-export const cameraForm = z.object({ camera: day.camera });
+export const cameraForm = z.object({ camera: cameraSchema.shape.name });
 
 export const newDayForm = dayForm.extend(cameraForm.shape);
 
@@ -29,6 +53,7 @@ export const setupForm = z.object({
   scene: day.currentScene,
   shot: day.currentShot,
   takeNumber: typedNumber(day.nextTakeNumber),
+  description: descriptionSchema.shape.text,
 });
 
 export const counterForm = z.object({
@@ -37,17 +62,17 @@ export const counterForm = z.object({
   padding: typedNumber(fileCountSchema.shape.padding),
 });
 
-export const noteForm = z.object({ notes: take.notes });
+export const noteForm = z.object({ notes: clip.notes });
 
 export const takeForm = noteForm.extend({
-  scene: take.scene,
-  shot: take.shot.unwrap(),
-  takeNumber: typedNumber(take.takeNumber),
-  camera: take.camera,
-  fileLabel: take.fileLabel.trim(),
-  loggedByName: take.loggedByName.unwrap(),
-  loggedByPosition: take.loggedByPosition.unwrap(),
+  scene: clip.scene,
+  shot: clip.shot.unwrap(),
+  takeNumber: typedNumber(clip.takeNumber),
+  loggedByName: clip.loggedByName.unwrap(),
+  loggedByPosition: clip.loggedByPosition.unwrap(),
 });
+
+export const clipForm = z.object({ camera: clip.camera, fileLabel: clip.fileLabel.trim() });
 
 export const autofillForm = settingsSchema.pick({
   autofillCamera: true,

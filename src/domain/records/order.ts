@@ -1,4 +1,4 @@
-import type { Day, Take } from './schemas';
+import type { Clip, Day } from './schemas';
 
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
@@ -9,6 +9,11 @@ export function naturalKey(text: string): string {
   return text.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
 }
 
+export function compareNaturally(a: string, b: string): number {
+  return compareText(naturalKey(a), naturalKey(b));
+}
+
+/** Shooting order. */
 export function compareDays(a: Day, b: Day): number {
   return (
     compareText(a.date, b.date) ||
@@ -19,11 +24,13 @@ export function compareDays(a: Day, b: Day): number {
   );
 }
 
-export function oldestFirst(a: Take, b: Take): number {
-  return compareText(a.loggedAt, b.loggedAt) || a.takeNumber - b.takeNumber || compareText(a.id, b.id);
+type Placed = Pick<Clip, 'id' | 'place' | 'takeNumber'>;
+
+export function oldestFirst(a: Placed, b: Placed): number {
+  return a.place - b.place || a.takeNumber - b.takeNumber || compareText(a.id, b.id);
 }
 
-export function newestFirst(a: Take, b: Take): number {
+export function newestFirst(a: Placed, b: Placed): number {
   return oldestFirst(b, a);
 }
 

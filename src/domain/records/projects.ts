@@ -1,14 +1,22 @@
-import { changedKeys, type Change } from './change';
+import { holdSlates } from '../slate/following';
+import { byId, edited, type Change } from './change';
 import { DayLabels } from './day-labels';
+import { descriptionOf, withDescription } from './descriptions';
 import { compareDays } from './order';
 import type { Day, Project } from './schemas';
-import { stampAfter, toStamp } from './stamps';
+import { toStamp } from './stamps';
 
 export interface ProjectDetails {
   name: string;
   productionTitle: string;
   director: string;
   defaultCamera: string;
+}
+
+/** A project and its days. */
+export interface Shoot {
+  project: Project;
+  days: readonly Day[];
 }
 
 export function endOfList(projects: readonly Project[]): number {
@@ -28,33 +36,49 @@ export function createProject(
     productionTitle: details.productionTitle || null,
     director: details.director || null,
     defaultCamera: details.defaultCamera || null,
-    sortIndex: endOfList(projects),
+    descriptions: [],
+    editedAt: {},
     createdAt: toStamp(now),
     updatedAt: toStamp(now),
     originDeviceId: deviceId,
+    sortIndex: endOfList(projects),
+    touchedAt: toStamp(now),
   };
 }
 
-export function editProject(project: Project, edit: Partial<ProjectDetails>, now: number): Project {
-  const changed = changedKeys(project, edit).map((key) => [key, edit[key]]);
-  if (changed.length === 0) return project;
-  return { ...project, ...Object.fromEntries(changed), updatedAt: stampAfter(now, [project.updatedAt]) };
-}
-
-/** Rewrites `sortIndex` from 0. Order is this device's own, so nothing is stamped. */
-export function moveProject(projects: readonly Project[], from: number, to: number): Change {
+/** Rewrites `sortIndex` from 0. */
+export function reorderProjects(projects: readonly Project[], from: number, to: number): Change {
   const ordered = [...projects];
   ordered.splice(to, 0, ...ordered.splice(from, 1));
   return { projects: ordered.map((project, sortIndex) => ({ ...project, sortIndex })) };
 }
 
-/** Moves every day of the source to the target, and removes the source. */
-export function mergeProjects(sourceId: string, targetId: string, allDays: readonly Day[]): Change {
-  if (sourceId === targetId) throw new Error('A project cannot merge into itself');
-  const moving = allDays.filter((day) => day.projectId === sourceId).sort(compareDays);
-  const labels = new DayLabels(allDays.filter((day) => day.projectId === targetId));
+/** The source's days as they would be in the target, in shooting order, with a suffix where their label is taken. */
+export function movedDays(source: Shoot, target: Shoot): Day[] {
+  const moving = [...source.days].sort(compareDays);
+  return new DayLabels(target.days).claimAll(moving.map((day) => ({ ...day, projectId: target.project.id })));
+}
+
+function filledFrom(target: Project, source: Project): Project {
+  return source.descriptions
+    .filter((setup) => descriptionOf(target, setup) === '')
+    .reduce(
+      (project, setup) => withDescription(project, setup, setup.text),
+      edited(target, {
+        productionTitle: target.productionTitle || source.productionTitle || undefined,
+        director: target.director || source.director || undefined,
+      }),
+    );
+}
+
+/** Moves every day of the source to the target, and deletes the source. No day's next file changes. */
+export function absorbProject(source: Shoot, target: Shoot): Change {
+  if (source.project.id === target.project.id) throw new Error('A project cannot merge into itself');
+  const moved = movedDays(source, target);
+  const held = holdSlates([source.days, target.days], [...target.days, ...moved]);
   return {
-    days: labels.claimAll(moving.map((day) => ({ ...day, projectId: targetId }))),
-    removedProjects: [sourceId],
+    projects: [filledFrom(target.project, source.project)],
+    days: [...byId([...moved, ...held]).values()],
+    deletedProjects: [source.project.id],
   };
 }

@@ -17,3 +17,11 @@ export function latest(stamps: Iterable<string | undefined>): string {
 export function stampAfter(now: number, earlier: Iterable<string | undefined>): string {
   return toStamp(Math.max(now, Date.parse(latest(earlier)) + 1));
 }
+
+/** This device's minutes east of UTC. */
+export function zoneAt(now: number): number {
+  return 0 - Math.round(new Date(now).getTimezoneOffset());
+}
+
+/** A pause this long ends a day's work: Undo goes no further back, and the slate offers today's day. */
+export const WRAP_MS = 8 * 60 * 60 * 1000;

@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { Day, Rating, Take } from './schemas';
+import type { Clip, Day, Rating } from './schemas';
+import { zoneAt } from './stamps';
 
 export const RATING_NAMES: Record<Rating, string> = { good: 'Good', bad: 'Bad', circle: 'Circle' };
 
@@ -13,13 +14,13 @@ export function setupName(scene: string, shot: string | null): string {
   return shot ? `${scene} / ${shot}` : scene;
 }
 
-export function takeName(take: Take): string {
+export function takeName(take: Pick<Clip, 'scene' | 'shot' | 'takeNumber'>): string {
   return `${setupName(take.scene, take.shot)} T${take.takeNumber}`;
 }
 
-export function spokenTake(take: Take): string {
-  const shot = take.shot ? ` shot ${take.shot}` : '';
-  return `${take.scene}${shot} take ${take.takeNumber}, ${RATING_NAMES[take.rating]}, ${take.fileLabel}`;
+/** "A", "A and B", "A, B and C". */
+export function listed(items: readonly string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 }
 
 export function dayName(day: Pick<Day, 'dayNumber' | 'daySuffix'>): string {
@@ -44,4 +45,13 @@ export function calendarDate(moment: Date): string {
 
 export function dayDetail(day: Day): string {
   return [dateName(day.date, 'medium'), day.unit].filter(Boolean).join(', ');
+}
+
+const MINUTE_MS = 60_000;
+
+/** The clock where the take was logged. One from a file that gives no zone is shown in this device's. */
+export function timeName({ loggedAt, zone }: Pick<Clip, 'loggedAt' | 'zone'>): string {
+  const moment = new Date(loggedAt);
+  const local = new Date(moment.getTime() + (zone ?? zoneAt(moment.getTime())) * MINUTE_MS);
+  return [local.getUTCHours(), local.getUTCMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
 }

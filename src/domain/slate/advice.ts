@@ -1,72 +1,76 @@
-import { liveCounter, sameCamera } from '../cards/counters';
+import { cardKey, ownCounter } from '../cards/counters';
 import { formatLabel, outgrowsDigits, stepNumber } from '../cards/file-label';
-import type { Take } from '../records/schemas';
-import { setupKey } from './setups';
-import type { Slate } from './slate';
-import type { TakeIndex } from './take-index';
-import { counted, dayName } from '../records/wording';
-
-/** What the project's other days hold for the slate's setup and next label. */
-export interface OtherDays {
-  highestTake: number;
-  labelUse: { dayId: string; card: number } | null;
-}
+import { compareDays } from '../records/order';
+import type { FileCount } from '../records/schemas';
+import { counted, dayName, setupName } from '../records/wording';
+import type { Line, Position } from './following';
+import { onCamera } from './logging';
+import { nextUnusedShot, type Slate } from './slate';
 
 export interface Offer {
   text: string;
-  takeNumber: number;
+  position: Position;
 }
 
 export interface Warning {
+  camera: string;
   /** One word, for the readout. */
   flag: 'Unchecked' | 'Used' | 'Overflow';
   text: string;
+  /** The next file that would put it right. */
+  remedy?: FileCount;
 }
 
-/** The newest take, if it is another camera's and this camera has not logged the same one. */
-function takeToJoin({ day, takes }: Slate): Take | undefined {
-  const [newest] = takes;
-  const setup = setupKey(day.currentScene, day.currentShot);
-  for (const take of takes) {
-    if (take.takeNumber !== newest?.takeNumber || setupKey(take.scene, take.shot) !== setup) {
-      return take === newest ? undefined : newest;
-    }
-    if (sameCamera(take.camera, day.camera)) return undefined;
-  }
-  return newest;
-}
-
-export function takeOffers(slate: Slate, index: TakeIndex, elsewhere: OtherDays): Offer[] {
-  const { currentScene, currentShot, nextTakeNumber } = slate.day;
-  const offers: Offer[] = [];
-  const joined = takeToJoin(slate)?.takeNumber;
-  if (joined !== undefined && joined !== nextTakeNumber) {
-    offers.push({ text: `Same take, T${joined}`, takeNumber: joined });
-  }
-  const free = stepNumber(Math.max(index.highestTake(currentScene, currentShot), elsewhere.highestTake), 1);
-  if (free > nextTakeNumber) offers.push({ text: `Continue at T${free}`, takeNumber: free });
+/** Ways on from a take number that the setup has had already. */
+export function takeOffers(slate: Slate): Offer[] {
+  const { scene, shot, takeNumber } = slate.state;
+  const free = slate.index.nextTake({ scene, shot });
+  if (free <= takeNumber) return [];
+  const offers = [{ text: `Continue at T${free}`, position: { scene, shot, takeNumber: free } }];
+  const unused = takeNumber === 1 && nextUnusedShot(slate);
+  if (unused)
+    offers.push({
+      text: `Go to ${setupName(unused.scene, unused.shot)}`,
+      position: { ...unused, takeNumber: 1 },
+    });
   return offers;
 }
 
-export function fileWarnings({ day, days }: Slate, index: TakeIndex, { labelUse }: OtherDays): Warning[] {
-  const file = liveCounter(day, days);
+/** Past every take on the card, and past the files that earlier days skipped at their end. */
+function nextFree({ day, days, index }: Slate, { camera, file }: Line): FileCount {
+  const card = cardKey(onCamera(camera, file));
+  const logged = index.clipsOnCard(camera, file).filter((clip) => clip.filePrefix === file.prefix);
+  const wrapped = days
+    .filter((other) => compareDays(other, day) < 0)
+    .flatMap((other) => ownCounter(other, camera) ?? [])
+    .filter((counter) => counter.standing === 'checked' && counter.prefix === file.prefix)
+    .filter((counter) => cardKey(onCamera(camera, counter)) === card);
+  const numbers = [
+    ...logged.map((clip) => (clip.fileNumber ?? 0) + 1),
+    ...wrapped.map(({ number }) => number),
+  ];
+  const number = numbers.reduce((a, b) => Math.max(a, b), file.number + 1);
+  return { prefix: file.prefix, padding: file.padding, number: stepNumber(number, 0) };
+}
+
+export function fileWarnings(slate: Slate, line: Line): Warning[] {
+  const { camera, file } = line;
   const label = formatLabel(file);
+  const subject = slate.state.lines.length > 1 ? `${label} on camera ${camera}` : label;
   const warnings: Warning[] = [];
 
-  const uses = index.cardsWithLabel(day.camera, label).map((card) => ({ dayId: day.id, card }));
-  if (labelUse) uses.push(labelUse);
-  const use = uses.find(({ card }) => card === file.card) ?? uses[0];
-  if (use) {
-    const usedOn = days.find(({ id }) => id === use.dayId) ?? day;
-    const card = use.card === file.card ? '' : ', on another card';
-    warnings.push({ flag: 'Used', text: `${label} is already used on ${dayName(usedOn)}${card}` });
+  const user = slate.index.firstUserOf(camera, file);
+  if (user) {
+    const usedOn = slate.days.find(({ id }) => id === user.dayId) ?? slate.day;
+    const text = `${subject} is already used on ${dayName(usedOn)}`;
+    warnings.push({ camera, flag: 'Used', text, remedy: nextFree(slate, line) });
   }
   if (outgrowsDigits(file)) {
-    const text = `${label} has outgrown ${counted(file.padding, 'digit')}. Check the camera.`;
-    warnings.push({ flag: 'Overflow', text });
+    const text = `${subject} has outgrown ${counted(file.padding, 'digit')}. Check the camera.`;
+    warnings.push({ camera, flag: 'Overflow', text });
   }
   if (!file.checked) {
-    warnings.push({ flag: 'Unchecked', text: `Check that camera ${day.camera}’s next file is ${label}` });
+    warnings.push({ camera, flag: 'Unchecked', text: `Check that camera ${camera}’s next file is ${label}` });
   }
   return warnings;
 }

@@ -1,58 +1,70 @@
+import { ownCounter, sameCamera, withCounter, type CardFile } from '../cards/counters';
 import type { Change } from '../records/change';
-import {
-  cameraKey,
-  dayFile,
-  findCounter,
-  latestCounter,
-  liveCounter,
-  sameCamera,
-  withCounter,
-  withoutCounter,
-} from '../cards/counters';
-import { FIRST_FILE } from '../cards/file-label';
-import { compareText, naturalKey } from '../records/order';
-import type { FileCount } from '../records/schemas';
-import { proposeFirstFile } from '../cards/reels';
-import { reviseDay, slateStamp, type Slate } from './slate';
+import { LIMITS } from '../records/fields';
+import type { Day, FileCount } from '../records/schemas';
+import { clipsIn, EMPTY_LOG } from './day-log';
+import { camerasOf, keepingFile, proposeFile, withCameras, type Line } from './following';
+import { lineOf, type Slate } from './slate';
 
-export interface CameraChoice {
-  camera: string;
-  next: FileCount;
-  /** `known` has a counter, `rename` takes over the current camera's, and `new` gets a proposal. */
-  kind: 'known' | 'rename' | 'new';
+const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
+
+/** Undefined when the readout is full. */
+export function nextFreeLetter(slate: Slate): string | undefined {
+  if (slate.state.lines.length >= LIMITS.camerasOnSlate) return undefined;
+  return [...LETTERS].find((letter) => !lineOf(slate, letter));
 }
 
-/** What changing to `typed` would give. `hasRolled` says whether the current camera has a take in the project. */
-export function chooseCamera(slate: Slate, typed: string, hasRolled: boolean): CameraChoice {
-  const { day, days } = slate;
-  const known = findCounter(day, days, typed);
-  if (known) return { camera: known.camera, next: known, kind: 'known' };
-
-  const live = liveCounter(day, days);
-  if (sameCamera(typed, day.camera)) return { camera: typed, next: live, kind: 'new' };
-  if (!hasRolled && live.checked) return { camera: typed, next: live, kind: 'rename' };
-  const model = live.checked ? live : (latestCounter(days) ?? FIRST_FILE);
-  return { camera: typed, next: proposeFirstFile(typed, model), kind: 'new' };
+/** A camera that the day has counted before carries on from there. */
+function proposing(day: Day, camera: string, model: FileCount | undefined): Day {
+  const held = ownCounter(day, camera);
+  return held && held.standing !== 'proposed'
+    ? day
+    : withCounter(day, camera, proposeFile(camera, model), 'proposed');
 }
 
-/** The project's cameras, then the first letter that is still free. */
-export function cameraChoices(slate: Slate, hasRolled: boolean): CameraChoice[] {
-  const names = [slate.day.camera, ...slate.days.flatMap((day) => day.counters.map(({ camera }) => camera))];
-  const used = new Map(names.map((name) => [cameraKey(name), name]));
-  const free = [...'ABCDEFGH'].filter((letter) => !used.has(cameraKey(letter))).slice(0, 1);
-  return [...used.values()]
-    .sort((a, b) => compareText(naturalKey(a), naturalKey(b)))
-    .concat(free)
-    .map((camera) => chooseCamera(slate, camera, hasRolled));
+export function withCamera({ day, state: { lines } }: Slate, camera: string): Day {
+  const model = (lines.find((line) => line.file.checked) ?? lines[0])?.file;
+  return proposing(withCameras(day, [...camerasOf(lines), { name: camera, rolling: true }]), camera, model);
 }
 
-export function switchCamera(slate: Slate, { camera, next, kind }: CameraChoice, now: number): Change {
-  const { day, days } = slate;
-  if (camera === day.camera) return {};
-  const stamp = slateStamp(slate, now);
-  const carried = kind === 'rename' ? findCounter(day, days, day.camera) : undefined;
-  const counters = carried
-    ? withCounter(withoutCounter(day.counters, day.camera), { ...carried, camera, changedAt: stamp })
-    : day.counters;
-  return { days: [reviseDay(slate, { camera, counters, ...dayFile(next) }, stamp)] };
+/** Its takes and its counter stay. */
+export function withoutCamera({ day, state }: Slate, line: Line): Day {
+  return withCameras(day, camerasOf(state.lines.filter((other) => other !== line)));
+}
+
+export function withRolling({ day, state }: Slate, line: Line, rolling: boolean): Day {
+  return withCameras(
+    day,
+    camerasOf(state.lines.map((other) => (other === line ? { ...line, rolling } : other))),
+  );
+}
+
+/** Why `camera` cannot be given this name, if it cannot. */
+export function renameFault(slate: Slate, camera: string, name: string): string | undefined {
+  if (sameCamera(camera, name)) return undefined;
+  if (lineOf(slate, name)) return `There is already a camera ${name}`;
+  const hasTakes = slate.takes.some(({ clips }) => clips.some((clip) => sameCamera(clip.camera, name)));
+  return hasTakes ? `Another camera ${name} has takes on this day` : undefined;
+}
+
+/** The same camera under another name: it keeps a checked counter, and this day's clips go with it. */
+export function renameChange(slate: Slate, line: Line, name: string): Change {
+  const { day, state, logs } = slate;
+  const cameras = camerasOf(state.lines.map((other) => (other === line ? { ...line, camera: name } : other)));
+  const renamed = withCameras(withCounter(day, line.camera, line.file, 'proposed'), cameras);
+  const clips = clipsIn(logs.get(day.id) ?? EMPTY_LOG).filter((clip) => sameCamera(clip.camera, line.camera));
+  return {
+    days: [line.file.checked ? keepingFile(renamed, name, line.file) : proposing(renamed, name, line.file)],
+    clips: clips.map((clip) => ({ ...clip, camera: name })),
+  };
+}
+
+/** A card number that the camera has on no day of the project. */
+export function onNewCard({ days }: Slate, { camera, file }: Line, first: FileCount): CardFile {
+  const counters = days.flatMap((day) => ownCounter(day, camera) ?? []);
+  const highest = counters.reduce(
+    (most, { card, standing }) => (standing === 'proposed' ? most : Math.max(most, card)),
+    file.card,
+  );
+  return { ...first, card: Math.min(highest + 1, LIMITS.number) };
 }

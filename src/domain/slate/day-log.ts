@@ -1,46 +1,42 @@
-import { byId, type Change } from '../records/change';
 import { newestFirst } from '../records/order';
-import type { Take } from '../records/schemas';
-import { TakeIndex } from './take-index';
+import type { Clip } from '../records/schemas';
+import { groupTakes, slateKey, type Take } from './takes';
 
-/** The open day's takes. Each version hands its index on to the next, so only the latest is valid. */
+/** Every clip of one day: in a take, or under Removed. */
 export interface DayLog {
-  dayId: string;
   /** Newest first. */
   takes: readonly Take[];
-  index: TakeIndex;
+  removed: readonly Clip[];
 }
 
-export function startLog(dayId: string, takes: readonly Take[]): DayLog {
-  return { dayId, takes: [...takes].sort(newestFirst), index: new TakeIndex(takes) };
+export const EMPTY_LOG: DayLog = { takes: [], removed: [] };
+
+export function clipsIn({ takes, removed }: DayLog): Clip[] {
+  return [...takes.flatMap((take) => take.clips), ...removed];
 }
 
-function isFreshTap(take: Take, newest: Take | undefined): boolean {
-  // A take's loggedAt never changes, so one later than the newest cannot be in the log yet.
-  return newest === undefined || take.loggedAt > newest.loggedAt;
-}
-
-/** Those of `takes` that are newer than all of `earlier`, which is newest first. */
-export function loggedSince(earlier: readonly Take[], takes: readonly Take[]): Take[] {
-  return takes.filter((take) => isFreshTap(take, earlier[0]));
-}
-
-export function applyToLog(log: DayLog, change: Change): DayLog {
-  const written = change.takes?.filter((take) => take.dayId === log.dayId) ?? [];
-  const removed = new Set(change.removedTakes);
-  if (written.length === 0 && removed.size === 0) return log;
-
-  for (const take of written) log.index.count(take, 1);
-  const [first] = written;
-  if (first && written.length === 1 && removed.size === 0 && isFreshTap(first, log.takes[0])) {
-    return { ...log, takes: written.concat(log.takes) };
-  }
-
-  const replaced = byId(written);
-  const takes = [...written];
+/** Takes out the clips that are `leaving` and puts in those `arriving`. Takes of other slates stay the same objects. */
+export function changeLog(log: DayLog, leaving: readonly Clip[], arriving: readonly Clip[]): DayLog {
+  const gone = new Set(leaving);
+  const slates = new Set(log.takes.length > 0 ? [...leaving, ...arriving].map(slateKey) : []);
+  const kept: Take[] = [];
+  const regrouping = [...arriving];
   for (const take of log.takes) {
-    if (removed.has(take.id) || replaced.has(take.id)) log.index.count(take, -1);
-    else takes.push(take);
+    if (slates.has(take.slateKey)) regrouping.push(...take.clips.filter((clip) => !gone.has(clip)));
+    else kept.push(take);
   }
-  return { ...log, takes: takes.sort(newestFirst) };
+  const regrouped = groupTakes(regrouping).sort(newestFirst);
+  const takes = regrouped.concat(kept);
+  // A tap adds the newest take, which is in order already.
+  const oldest = regrouped.at(-1);
+  if (oldest && kept[0] && newestFirst(oldest, kept[0]) > 0) takes.sort(newestFirst);
+  const removed = [
+    ...log.removed.filter((clip) => !gone.has(clip)),
+    ...arriving.filter((clip) => clip.removedAt),
+  ];
+  return { takes, removed };
+}
+
+export function logOf(clips: readonly Clip[]): DayLog {
+  return changeLog(EMPTY_LOG, [], clips);
 }

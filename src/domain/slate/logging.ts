@@ -1,90 +1,136 @@
+import { cardKey, withCounter, type CardFile } from '../cards/counters';
+import { clipFile, countOf, formatLabel, NO_FILE, stepFile, stepNumber } from '../cards/file-label';
 import type { Change } from '../records/change';
-import { dayFile, liveCounter, ownCounter, sameCamera, withCounter, withoutCounter } from '../cards/counters';
-import { countOf, formatLabel, stepFile, stepNumber, takeFile } from '../cards/file-label';
-import type { Counter, Rating, Settings, Take } from '../records/schemas';
-import { countersAt, reviseDay, slateStamp, type Slate } from './slate';
+import type { Clip, Day, Rating, Settings } from '../records/schemas';
+import { toStamp, zoneAt } from '../records/stamps';
+import { atPosition, camerasOf, withCameras, type Line, type Position } from './following';
+import { hasPhrase } from './notes';
+import { lineOf, movedTo, type Slate } from './slate';
+import { slateKey, type Take } from './takes';
 
-export interface Tap {
-  id: string;
-  rating: Rating;
-  settings: Settings;
+/** What an action needs from the device. */
+export interface Context {
   now: number;
+  settings: Settings;
+  newId(): string;
 }
 
-export interface Logged {
-  take: Take;
-  change: Change;
+/** The cameras that the next tap logs. */
+export function rollingLines({ day, state }: Pick<Slate, 'day' | 'state'>): Line[] {
+  return hasPhrase(day.nextNote, 'Wild') ? [] : state.lines.filter((line) => line.rolling);
 }
 
-/** One tap: the take as the slate shows it, and the slate moved on by one take and one file. */
-export function logTake(slate: Slate, { id, rating, settings, now }: Tap): Logged {
-  const { day } = slate;
-  const stamp = slateStamp(slate, now);
-  const file = liveCounter(day, slate.days);
-  const take: Take = {
-    id,
-    dayId: day.id,
-    scene: day.currentScene,
-    shot: day.currentShot || null,
-    takeNumber: day.nextTakeNumber,
+export function positionOf({ scene, shot, takeNumber }: Pick<Clip, keyof Position>): Position {
+  return { scene, shot: shot ?? '', takeNumber };
+}
+
+export function positionAfter(take: Pick<Clip, keyof Position>): Position {
+  return { ...positionOf(take), takeNumber: stepNumber(take.takeNumber, 1) };
+}
+
+export function onCamera(
+  camera: string,
+  file: CardFile,
+): Pick<Clip, 'camera' | 'card' | keyof typeof NO_FILE> {
+  return { camera, card: file.card, ...clipFile(file) };
+}
+
+export function cardFileOf(clip: Clip): CardFile | undefined {
+  const count = countOf(clip);
+  return count && { ...count, card: clip.card };
+}
+
+export function stepOnCard(file: CardFile, by: number): CardFile {
+  return { ...stepFile(file, by), card: file.card };
+}
+
+/** A clip with no file yet, logged now. */
+export function newClip(dayId: string, position: Position, rating: Rating, context: Context): Clip {
+  const { now, settings } = context;
+  return {
+    id: context.newId(),
+    dayId,
+    scene: position.scene,
+    shot: position.shot || null,
+    takeNumber: position.takeNumber,
     rating,
-    camera: day.camera,
-    ...takeFile(file),
-    card: file.card,
+    camera: '',
+    ...NO_FILE,
+    fullName: null,
+    card: 1,
     notes: '',
     loggedByName: (settings.autofillEnabled && settings.autofillName) || null,
     loggedByPosition: (settings.autofillEnabled && settings.autofillPosition) || null,
+    removedAt: null,
+    place: now,
+    zone: zoneAt(now),
     editedAt: {},
-    loggedAt: stamp,
-    updatedAt: stamp,
+    loggedAt: toStamp(now),
+    updatedAt: toStamp(now),
   };
-  const own = ownCounter(day, day.camera);
-  const use = { card: file.card, openedBy: own ? own.openedBy : id };
-  const counters = countersAt(day, stepFile(file, 1), use, stamp);
-  const nextTakeNumber = stepNumber(day.nextTakeNumber, 1);
-  return { take, change: { takes: [take], days: [reviseDay(slate, { nextTakeNumber, counters }, stamp)] } };
 }
 
-export interface Undone extends Logged {
-  /** False when the counter had moved since the take, and so stayed. */
-  rewound: boolean;
-}
+/** One tap: a clip for each rolling camera, and the slate moved on by one take and one file of each. */
+export function tapChange(slate: Slate, rating: Rating, context: Context): Change & { clips: Clip[] } {
+  const { day, state, takes } = slate;
+  const place = Math.max(context.now, (takes[0]?.place ?? 0) + 1);
+  const blank = (): Clip => ({
+    ...newClip(day.id, state, rating, context),
+    notes: day.nextNote.trim(),
+    place,
+  });
+  const rolling = rollingLines(slate);
+  const clips = rolling.map(({ camera, file }) => ({ ...blank(), ...onCamera(camera, file) }));
 
-function rewind(slate: Slate, take: Take, stamp: string): Counter[] | undefined {
-  const counter = ownCounter(slate.day, take.camera);
-  const file = countOf(take);
-  if (!counter || !file) return undefined;
-  if (counter.card !== take.card || formatLabel(counter) !== formatLabel(stepFile(file, 1))) return undefined;
-  if (counter.openedBy === take.id) return withoutCounter(slate.day.counters, take.camera);
-
-  const previous = slate.takes.find((other) => other !== take && sameCamera(other.camera, take.camera));
-  const usedAt = previous?.loggedAt ?? counter.usedAt;
-  return withCounter(slate.day.counters, { ...counter, ...file, changedAt: stamp, usedAt });
-}
-
-export function undoLastTake(slate: Slate, now: number): Undone | undefined {
-  const take = slate.takes[0];
-  if (!take) return undefined;
-  const stamp = slateStamp(slate, now);
-  const counters = rewind(slate, take, stamp);
-  const file = countOf(take);
-  const day = reviseDay(
-    slate,
-    {
-      currentScene: take.scene,
-      currentShot: take.shot ?? '',
-      nextTakeNumber: take.takeNumber,
-      camera: take.camera || slate.day.camera,
-      counters: counters ?? slate.day.counters,
-      // Shows only if the camera is left with no counter anywhere.
-      ...(file && dayFile(file)),
-    },
-    stamp,
+  const moved = withCameras(atPosition(day, positionAfter(state)), camerasOf(state.lines));
+  const counted = rolling.reduce(
+    (next, { camera, file }) => withCounter(next, camera, stepOnCard(file, 1)),
+    moved,
   );
-  return { take, rewound: counters !== undefined, change: { removedTakes: [take.id], days: [day] } };
+  return {
+    clips: clips.length > 0 ? clips : [blank()],
+    days: [{ ...counted, nextNote: hasPhrase(day.nextNote, 'MOS') ? 'MOS' : '' }],
+  };
 }
 
-/** The counters stay, since the file is still on the card. */
-export function deleteTake(slate: Slate, take: Take, now: number): Change {
-  return { removedTakes: [take.id], days: [reviseDay(slate, {}, slateStamp(slate, now))] };
+/** The counters stay, since the files are still on the card. */
+export function removed(clips: readonly Clip[], now: number): Clip[] {
+  return clips.map((clip) => ({ ...clip, removedAt: toStamp(now) }));
+}
+
+/** Whether the clip's camera has its counter `ahead` files past the clip. */
+function counterStands(slate: Slate, clip: Clip, ahead: number): boolean {
+  const line = lineOf(slate, clip.camera);
+  const file = cardFileOf(clip);
+  if (!line || !file) return false;
+  const next = onCamera(clip.camera, line.file);
+  return cardKey(next) === cardKey(clip) && next.fileLabel === formatLabel(stepFile(file, ahead));
+}
+
+function movingCounters(slate: Slate, day: Day, clips: readonly Clip[], from: number, to: number): Day {
+  return clips.reduce((next, clip) => {
+    const file = cardFileOf(clip);
+    return file && counterStands(slate, clip, from)
+      ? withCounter(next, clip.camera, stepOnCard(file, to))
+      : next;
+  }, day);
+}
+
+/** Undoes a take that the history no longer has. A counter that has moved since the take stays. */
+export function takeBack(slate: Slate, take: Take, now: number): { change: Change; countersStay: boolean } {
+  const day = movingCounters(slate, movedTo(slate, positionOf(take)), take.clips, 1, 0);
+  return {
+    change: { clips: removed(take.clips, now), days: [day] },
+    countersStay: take.clips.some((clip) => clip.fileLabel !== '' && !counterStands(slate, clip, 1)),
+  };
+}
+
+/** A slate that still stands on the take, or on one of its files, moves on past it. */
+export function restoreChange(slate: Slate, take: Take): Change {
+  const day =
+    slateKey(slate.state) === take.slateKey ? atPosition(slate.day, positionAfter(take)) : slate.day;
+  return {
+    clips: take.clips.map((clip) => ({ ...clip, removedAt: null })),
+    days: [movingCounters(slate, day, take.clips, 0, 1)],
+  };
 }

@@ -1,4 +1,4 @@
-import { daySchema } from '../records/schemas';
+import { daySchema, type Clip } from '../records/schemas';
 
 export interface Setup {
   scene: string;
@@ -11,6 +11,10 @@ const SLATE_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 /** Scenes and shots are the same whatever their letter case. */
 export function setupKey(scene: string, shot: string | null): string {
   return `${scene.length}:${scene}${shot ?? ''}`.toLowerCase();
+}
+
+export function sameSetup(a: Pick<Clip, 'scene' | 'shot'>, b: Pick<Clip, 'scene' | 'shot'>): boolean {
+  return setupKey(a.scene, a.shot) === setupKey(b.scene, b.shot);
 }
 
 function nextCapitals(letters: string): string {
@@ -42,13 +46,20 @@ function withinLimits(setup: Setup): Setup | undefined {
     : undefined;
 }
 
-/** Where Next shot leads, or undefined when the name would be too long. */
+/** The shot after this one, or undefined when its name would be too long. */
 export function nextShot({ scene, shot }: Setup): Setup | undefined {
   if (shot) return withinLimits({ scene, shot: stepShot(shot) });
   const letters = /\d([a-z]{0,3})$/i.exec(scene)?.[1];
   // A scene named by a word has no number to letter, so its shots are numbered.
   if (letters === undefined) return { scene, shot: '1' };
   return withinLimits({ scene: scene.slice(0, scene.length - letters.length) + nextLetters(letters), shot });
+}
+
+/** Where Next shot leads: on from this setup to the first that has no take. */
+export function firstUnusedShot(from: Setup, isUsed: (setup: Setup) => boolean): Setup | undefined {
+  let next = nextShot(from);
+  while (next && isUsed(next)) next = nextShot(next);
+  return next;
 }
 
 /** The next scene number at its first shot, or undefined when the scene has no number. */

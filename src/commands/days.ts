@@ -1,0 +1,61 @@
+import { createDay, editDay, suggestDay, type DayDetails, type NewDay } from '@/domain/records/days';
+import type { Day } from '@/domain/records/schemas';
+import { calendarDate } from '@/domain/records/wording';
+import { holdSlates } from '@/domain/slate/following';
+import { lateTakes, moveLateChange, todayAfter } from '@/domain/slate/today';
+import { daysOf } from '@/store/library';
+import type { Logbook } from '@/store/logbook';
+
+import type { Command } from './command';
+import { transactReversibly, type Reversal } from './reversal';
+
+export function addDay(book: Logbook, projectId: string, details: NewDay): Day {
+  const { newId, now } = book.context();
+  const day = createDay(newId(), projectId, daysOf(book.state.days, projectId), details, now);
+  book.commit({ days: [day] });
+  return day;
+}
+
+/** What Add Day proposes. Without `unit`, it is that of the day last logged on this device. */
+export function proposedDay(book: Logbook, projectId: string, unit?: string): NewDay | undefined {
+  const project = book.held.project(projectId);
+  const today = calendarDate(new Date(book.now()));
+  return project && suggestDay(project, daysOf(book.state.days, projectId), book.state.settings, today, unit);
+}
+
+export function changeDay(edit: Partial<DayDetails>): Command {
+  return ({ day, days }) => ({ name: 'Edit day', change: { days: [editDay(day, days, edit)] } });
+}
+
+/** Today's day of the unit that shot `after`. It is added if there is none. */
+export function startToday(book: Logbook, after: Day): Day | undefined {
+  const details = proposedDay(book, after.projectId, after.unit ?? '');
+  const held = todayAfter(after, daysOf(book.state.days, after.projectId), book.now());
+  return held ?? (details && addDay(book, after.projectId, details));
+}
+
+/** Moves the takes that were logged today on a day that had wrapped. Today's day must be loaded. */
+export function moveLateTakes(todayId: string): Command {
+  return (slate, { now }) => {
+    const today = slate.days.find(({ id }) => id === todayId);
+    const late = lateTakes(slate, now);
+    return today && late.length > 0
+      ? { name: 'Move takes', change: moveLateChange(slate, today, late) }
+      : undefined;
+  };
+}
+
+/** Every other day's slate stays as it is. */
+export async function deleteDay(book: Logbook, { id, projectId }: Day): Promise<Reversal> {
+  await book.loadDays([id]);
+  return transactReversibly(book, () => {
+    const days = daysOf(book.state.days, projectId);
+    return {
+      deletedDays: [id],
+      days: holdSlates(
+        [days],
+        days.filter((day) => day.id !== id),
+      ),
+    };
+  });
+}
