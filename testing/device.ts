@@ -114,7 +114,7 @@ export class Device {
 
   addDay(project = this.project, details = {}) {
     return addDay(this.later, project.id, {
-      ...proposedDay(this.book, project.id),
+      ...proposedDay(this.book, project, details.unit),
       date: '2025-03-04',
       ...details,
     });

@@ -48,7 +48,7 @@ export function renameCamera(camera: string, name: string): Command {
   return onLine(camera, (slate, line) =>
     name === line.camera || renameFault(slate, camera, name)
       ? undefined
-      : { name: `Rename ${camera}`, change: renameChange(slate, line, name) },
+      : { name: 'Rename', change: renameChange(slate, line, name) },
   );
 }
 

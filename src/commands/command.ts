@@ -14,6 +14,8 @@ export interface Outcome {
   change: Change;
   /** For a screen reader, when the result is not under the finger. */
   spoken?: string;
+  /** It carries on what its form did last, so the two are undone together. */
+  follows?: boolean;
 }
 
 export type Command = (slate: Slate, context: Context) => Outcome | undefined;
@@ -25,7 +27,7 @@ export interface Done {
 
 /**
  * Runs a command on a day as it is at this instant, and adds it to the day's history. On a day that is
- * loaded it takes effect before this returns. Commands with the same `form` in a row make one step.
+ * loaded it takes effect before this returns. What a `form` saves under one name, in a row, is one step.
  * Gives undefined if nothing changed.
  */
 export async function perform(
@@ -43,7 +45,8 @@ export async function perform(
 
   const { histories } = book.state;
   const previous = lastStep(histories, dayId);
-  const joined = form && previous?.form === form && isLast(histories, previous) ? previous : undefined;
+  const carriesOn = form && previous?.form === form && (outcome.follows || previous.name === outcome.name);
+  const joined = carriesOn && isLast(histories, previous) ? previous : undefined;
   const revision = joined ? joinRevisions(joined.revision, made) : made;
   const step = newStep(dayId, { name: outcome.name, revision, at: context.now, form });
   const earlier = joined ? withoutStep(histories, joined) : histories;

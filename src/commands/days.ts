@@ -1,5 +1,5 @@
 import { createDay, editDay, suggestDay, type DayDetails, type NewDay } from '@/domain/records/days';
-import type { Day } from '@/domain/records/schemas';
+import type { Day, Project } from '@/domain/records/schemas';
 import { calendarDate } from '@/domain/records/wording';
 import { holdSlates } from '@/domain/slate/following';
 import { lateTakes, moveLateChange, todayAfter } from '@/domain/slate/today';
@@ -17,10 +17,9 @@ export function addDay(book: Logbook, projectId: string, details: NewDay): Day {
 }
 
 /** What Add Day proposes. Without `unit`, it is that of the day last logged on this device. */
-export function proposedDay(book: Logbook, projectId: string, unit?: string): NewDay | undefined {
-  const project = book.held.project(projectId);
+export function proposedDay(book: Logbook, project: Project, unit?: string): NewDay {
   const today = calendarDate(new Date(book.now()));
-  return project && suggestDay(project, daysOf(book.state.days, projectId), book.state.settings, today, unit);
+  return suggestDay(project, daysOf(book.state.days, project.id), book.state.settings, today, unit);
 }
 
 export function changeDay(edit: Partial<DayDetails>): Command {
@@ -29,9 +28,9 @@ export function changeDay(edit: Partial<DayDetails>): Command {
 
 /** Today's day of the unit that shot `after`. It is added if there is none. */
 export function startToday(book: Logbook, after: Day): Day | undefined {
-  const details = proposedDay(book, after.projectId, after.unit ?? '');
+  const project = book.held.project(after.projectId);
   const held = todayAfter(after, daysOf(book.state.days, after.projectId), book.now());
-  return held ?? (details && addDay(book, after.projectId, details));
+  return held ?? (project && addDay(book, project.id, proposedDay(book, project, after.unit ?? '')));
 }
 
 /** Moves the takes that were logged today on a day that had wrapped. Today's day must be loaded. */

@@ -36,8 +36,8 @@ function onTake(
 }
 
 export function editTake(shown: Take, edit: TakeEdit): Command {
-  return onTake(shown, ({ clips, takeNumber }) => ({
-    name: `${Object.keys(edit).join() === 'notes' ? 'Note' : 'Edit'} T${edit.takeNumber ?? takeNumber}`,
+  return onTake(shown, ({ clips }) => ({
+    name: `${Object.keys(edit).join() === 'notes' ? 'Note' : 'Edit'} T${shown.takeNumber}`,
     change: { clips: clips.map((clip) => edited(clip, edit)) },
   }));
 }
@@ -94,5 +94,5 @@ export function restoreTake(shown: Take): Command {
 }
 
 export function reslate(offer: Reslate): Command {
-  return (slate) => ({ name: 'Move takes', change: reslateChange(slate, offer) });
+  return (slate) => ({ name: 'Move takes', follows: true, change: reslateChange(slate, offer) });
 }

@@ -19,19 +19,23 @@ export function projectRoute(projectId: string): Href {
   return `/project/${toSegment(projectId)}`;
 }
 
+export function dayRoute(dayId: string): Href {
+  return `/day/${toSegment(dayId)}`;
+}
+
 /** Props for a row that opens a day. Its takes load while the finger is still down. */
 export function slateLink(dayId: string): { onPressIn: () => void; onPress: () => void } {
   // The slate asks again, and shows a failure.
   const load = (): void =>
     void logbook()
-      .openDay(dayId)
+      .loadDays([dayId])
       .catch(() => {});
   return {
     onPressIn: load,
     onPress: () => {
       load();
       noteViewChange();
-      router.navigate(`/day/${toSegment(dayId)}`);
+      router.navigate(dayRoute(dayId));
     },
   };
 }

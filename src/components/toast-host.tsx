@@ -73,7 +73,7 @@ export function ToastHost(): ReactElement {
   const styles = useStyles();
   const toast = useToasts((state) => state.toast);
   const ceiling = useToasts((state) => state.ceiling);
-  const saveFailed = useLogbook((state) => state.unsaved.size > 0);
+  const saveFailed = useLogbook((state) => state.saveFailed);
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   // A toast's action belongs to the screen that showed it.

@@ -1,52 +1,44 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { stepFiles } from '@/commands/cameras';
+import { logTake, newSetup, nextShot } from '@/commands/slate';
+import { act, feel } from '@/components/actions';
 import { Icon, RATING_ICONS } from '@/components/icon';
 import { Key, keyInk } from '@/components/key';
 import { Text } from '@/components/text';
-import { RATINGS } from '@/domain/records/schemas';
-import { nextShot, type Setup } from '@/domain/slate/setups';
-import { positionAt, setPosition, setupOf } from '@/domain/slate/slate';
-import { RATING_NAMES, setupName } from '@/domain/records/wording';
-import { announce } from '@/platform/announce';
+import { RATINGS, type Rating } from '@/domain/records/schemas';
+import { RATING_NAMES } from '@/domain/records/wording';
 import { space } from '@/theme/metrics';
 
-import { act, log, nudge } from './actions';
-import type { PanelName } from './panels/slate-panel';
+import type { OnOpen } from './open-panel';
 
 const PREVIEW_LENGTH = 7;
+const ROOMY_KEY = 80;
 
-function newSetup(): void {
-  act((slate, now) => setPosition(slate, { nextTakeNumber: 1 }, now));
-  announce('Take 1');
+export function logOn(dayId: string, rating: Rating): void {
+  void act(dayId, logTake(rating));
+  feel(rating);
 }
 
-function goToNextShot(): void {
-  act((slate, now) => {
-    const next = nextShot(setupOf(slate.day));
-    if (!next) return undefined;
-    announce(`${setupName(next.scene, next.shot)}, take 1`);
-    return setPosition(slate, positionAt(slate.day, next), now);
-  });
+interface SetupKeysProps {
+  dayId: string;
+  /** Where Next shot leads. Undefined when that name would be too long, so it must be typed. */
+  leadsTo: string | undefined;
+  onOpen: OnOpen;
 }
 
-export function SetupKeys({
-  scene,
-  shot,
-  onOpen,
-}: Setup & { onOpen: (panel: PanelName) => void }): ReactElement {
-  const next = nextShot({ scene, shot });
-  const leadsTo = next && (next.shot || next.scene);
+export function SetupKeys({ dayId, leadsTo, onOpen }: SetupKeysProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Key name="New setup" onPress={newSetup} style={styles.share}>
+      <Key name="New setup" onPress={() => void act(dayId, newSetup)} style={styles.share}>
         <Text kind="key" centred>
           New setup
         </Text>
       </Key>
       <Key
         name={leadsTo ? `Next shot, ${leadsTo}` : 'Next shot'}
-        onPress={next ? goToNextShot : () => onOpen('shot')}
+        onPress={() => (leadsTo ? void act(dayId, nextShot) : onOpen({ name: 'shot' }))}
         style={styles.share}>
         <Text kind="key">Next shot</Text>
         {leadsTo ? (
@@ -56,11 +48,11 @@ export function SetupKeys({
         ) : null}
       </Key>
       <View style={styles.rocker}>
-        <Key name="Previous file" shape="left" onPress={() => nudge(-1)}>
+        <Key name="Previous file" shape="left" onPress={() => void act(dayId, stepFiles(-1))}>
           <Icon name="minus-thick" size="small" />
           <Text kind="keySmall">File</Text>
         </Key>
-        <Key name="Skip file" shape="right" onPress={() => nudge(1)}>
+        <Key name="Skip file" shape="right" onPress={() => void act(dayId, stepFiles(1))}>
           <Icon name="plus-thick" size="small" />
           <Text kind="keySmall">File</Text>
         </Key>
@@ -69,24 +61,31 @@ export function SetupKeys({
   );
 }
 
-export function RatingKeys({ height, onLog }: { height: number; onLog: () => void }): ReactElement {
+interface RatingKeysProps {
+  height: number;
+  /** The keys are not in anything that scrolls. */
+  fixed?: boolean;
+  onRate: (rating: Rating) => void;
+}
+
+export function RatingKeys({ height, fixed, onRate }: RatingKeysProps): ReactElement {
   return (
     <View style={[styles.row, { height }]}>
       {RATINGS.map((rating) => {
         const tone = rating === 'bad' ? 'plain' : rating;
-        const press = (): void => {
-          log(rating);
-          onLog();
-        };
         return (
           <Key
             key={rating}
-            fixed
+            fixed={fixed}
             name={RATING_NAMES[rating]}
             tone={tone}
-            onPress={press}
+            onPress={() => onRate(rating)}
             style={styles.share}>
-            <Icon name={RATING_ICONS[rating]} size="large" ink={keyInk(tone)} />
+            <Icon
+              name={RATING_ICONS[rating]}
+              size={height < ROOMY_KEY ? 'medium' : 'large'}
+              ink={keyInk(tone)}
+            />
             <Text kind="keyLarge" ink={keyInk(tone)}>
               {RATING_NAMES[rating]}
             </Text>

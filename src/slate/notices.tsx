@@ -1,49 +1,94 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { setCounter } from '@/commands/cameras';
+import { moveLateTakes } from '@/commands/days';
+import { goTo } from '@/commands/slate';
+import { act } from '@/components/actions';
 import { Notice } from '@/components/badge';
-import { FlatButton } from '@/components/row';
+import { dayRoute } from '@/components/navigation';
+import { FlatButton, Row } from '@/components/row';
 import { Tappable } from '@/components/tappable';
-import type { Offer, Warning } from '@/domain/slate/advice';
-import { setPosition } from '@/domain/slate/slate';
-import { announce } from '@/platform/announce';
+import { formatLabel } from '@/domain/cards/file-label';
+import type { Day } from '@/domain/records/schemas';
+import { counted, dateName, dayName } from '@/domain/records/wording';
+import { fileWarnings, takeOffers, type Offer, type Warning } from '@/domain/slate/advice';
+import { rollingLines } from '@/domain/slate/logging';
+import type { Slate } from '@/domain/slate/slate';
+import { hasWrapped, lateTakes } from '@/domain/slate/today';
+import { loadToday, todayTitle } from '@/screens/projects/today';
 import { space } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 
-import { act } from './actions';
-import type { PanelName } from './panels/slate-panel';
+import type { OnOpen } from './open-panel';
 
-function accept({ takeNumber }: Offer): void {
-  act((slate, now) => setPosition(slate, { nextTakeNumber: takeNumber }, now));
-  announce(`Take ${takeNumber}`);
-}
-
-interface NoticesProps {
+/** All that the slate has to say about the next take. */
+export interface Advice {
+  /** The way to today's day, from one that has wrapped. */
+  today?: string;
   offers: readonly Offer[];
   warnings: readonly Warning[];
-  onOpen: (panel: PanelName) => void;
 }
 
-/** Offers and warnings about the next take. They sit under the keys, so the keys never move. */
-export function Notices({ offers, warnings, onOpen }: NoticesProps): ReactElement | null {
+export function adviceFor(slate: Slate, now: number): Advice {
+  const { day, days } = slate;
+  const late = lateTakes(slate, now).length;
+  const wayOn = hasWrapped(day, now) ? todayTitle(day, days, now) : undefined;
+  return {
+    today: late > 0 ? `Move ${counted(late, 'take')} to today’s day` : wayOn,
+    offers: takeOffers(slate),
+    warnings: rollingLines(slate).flatMap((line) => fileWarnings(slate, line)),
+  };
+}
+
+export function hasAdvice({ today, offers, warnings }: Advice): boolean {
+  return today !== undefined || offers.length + warnings.length > 0;
+}
+
+async function goToToday(day: Day): Promise<void> {
+  const today = await loadToday(day);
+  if (!today) return;
+  await act(day.id, moveLateTakes(today.id));
+  router.replace(dayRoute(today.id));
+}
+
+/** They sit under the keys, so the keys never move. */
+export function Notices({ day, advice, onOpen }: { day: Day; advice: Advice; onOpen: OnOpen }): ReactElement {
   const styles = useStyles();
-  if (offers.length + warnings.length === 0) return null;
   return (
     <View style={styles.notices}>
-      <View style={styles.offers}>
-        {offers.map((offer) => (
+      {advice.today !== undefined && (
+        <Row
+          title={advice.today}
+          detail={`${dayName(day)} was ${dateName(day.date, 'short')}`}
+          icon="calendar-arrow-right"
+          ink="action"
+          onPress={() => void goToToday(day)}
+        />
+      )}
+      <View style={styles.wrapping}>
+        {advice.offers.map(({ text, position }) => (
           <FlatButton
-            key={offer.text}
-            name={offer.text}
+            key={text}
+            name={text}
             icon="arrow-right-bold"
-            onPress={() => accept(offer)}
+            onPress={() => void act(day.id, goTo(position, 'Setup'))}
           />
         ))}
       </View>
-      {warnings.map(({ flag, text }) => (
-        <Tappable key={flag} aria-label={text} onPress={() => onOpen('file')} style={styles.warning}>
-          <Notice text={text} />
-        </Tappable>
+      {advice.warnings.map(({ camera, flag, text, remedy }) => (
+        <View key={`${camera} ${flag}`} style={styles.wrapping}>
+          <Tappable aria-label={text} onPress={() => onOpen({ name: 'file', camera })} style={styles.warning}>
+            <Notice text={text} />
+          </Tappable>
+          {remedy && (
+            <FlatButton
+              name={`Use ${formatLabel(remedy)}`}
+              onPress={() => void act(day.id, setCounter(camera, remedy))}
+            />
+          )}
+        </View>
       ))}
     </View>
   );
@@ -51,6 +96,13 @@ export function Notices({ offers, warnings, onOpen }: NoticesProps): ReactElemen
 
 const useStyles = themed((palette) => ({
   notices: { borderBottomWidth: 1, borderColor: palette.divider, backgroundColor: palette.card },
-  offers: { flexDirection: 'row', flexWrap: 'wrap' },
-  warning: { justifyContent: 'center', paddingHorizontal: space.l, paddingVertical: space.s },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap' },
+  warning: {
+    flexGrow: 1,
+    flexBasis: '50%',
+    justifyContent: 'center',
+    paddingLeft: space.l,
+    paddingRight: space.s,
+    paddingVertical: space.s,
+  },
 }));

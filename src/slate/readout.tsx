@@ -2,77 +2,19 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Icon } from '@/components/icon';
-import { Tappable } from '@/components/tappable';
-import { Text } from '@/components/text';
-import type { Position } from '@/domain/slate/slate';
-import { emsOf, type ReadoutFace } from '@/theme/fit-readout';
+import type { Position } from '@/domain/slate/following';
+import { emsOf } from '@/theme/fit-readout';
 import { radius, space, TARGET } from '@/theme/metrics';
 import { themed, usePalette } from '@/theme/theme';
 
-import type { PanelName } from './panels/slate-panel';
-import { ReadoutValue } from './readout-value';
+import { CameraLine, type ShownLine } from './camera-line';
+import { STRIPES } from './geometry';
+import type { OnOpen } from './open-panel';
+import { Cell, useReadoutStyles } from './readout-cell';
 
-const STRIPES = 12;
-const CAPTION = 22;
 const NARROWEST = TARGET + space.m;
-
-interface CellProps {
-  caption: string;
-  value: string;
-  /** One word of warning, beside the caption. */
-  flag?: string;
-  face: ReadoutFace;
-  width: number;
-  height: number;
-  first?: boolean;
-  opens: 'scene' | 'shot' | 'take' | 'camera' | 'file';
-  onOpen: (panel: PanelName) => void;
-}
-
-function Cell({
-  caption,
-  value,
-  flag,
-  face,
-  width,
-  height,
-  first = false,
-  opens,
-  onOpen,
-}: CellProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Tappable
-      aria-label={[caption === 'Cam' ? 'Camera' : caption, value || 'none', flag].filter(Boolean).join(', ')}
-      onPress={() => onOpen(opens)}
-      style={[styles.cell, !first && styles.ruled, { width, height }]}
-      pressedStyle={styles.pressed}>
-      <View style={styles.caption}>
-        <Text kind="engraved" ink="readoutCaption">
-          {caption}
-        </Text>
-        {flag ? (
-          <View style={styles.flag}>
-            <Icon name="alert" size="small" ink="readoutValue" />
-            <Text kind="keySmall" ink="readoutValue">
-              {flag}
-            </Text>
-          </View>
-        ) : null}
-      </View>
-      <View style={styles.value}>
-        <ReadoutValue
-          testID={`slate-${opens}`}
-          text={value || '–'}
-          face={face}
-          width={width - space.m - space.s}
-          height={height - CAPTION - space.xs}
-        />
-      </View>
-    </Tappable>
-  );
-}
+// The file cell must also hold its caption and a flag.
+const LEAST_FILE = 210;
 
 function Stripes({ width }: { width: number }): ReactElement {
   const bars = Array.from(
@@ -96,69 +38,123 @@ function share(width: number, cells: [value: string, usual: number][]): number[]
   return needs.map((need, index) => (tight[index] ? NARROWEST : Math.max((spare * need) / rest, TARGET)));
 }
 
-interface ReadoutProps extends Position {
-  label: string;
-  flag?: string;
+interface RowProps {
   width: number;
-  rowHeight: number;
-  onOpen: (panel: PanelName) => void;
+  height: number;
+  onOpen: OnOpen;
+}
+
+function SetupRow({ scene, shot, takeNumber, width, height, onOpen }: RowProps & Position): ReactElement {
+  const take = `T${takeNumber}`;
+  const [sceneWidth = 0, shotWidth = 0, takeWidth = 0] = share(width, [
+    [scene, 2.6],
+    [shot, shot ? 1.4 : 0.1],
+    [take, 1.9],
+  ]);
+  return (
+    <View style={useReadoutStyles().row}>
+      <Cell
+        first
+        caption="Scene"
+        testID="slate-scene"
+        face="mono"
+        value={scene}
+        width={sceneWidth}
+        height={height}
+        onPress={() => onOpen({ name: 'scene' })}
+      />
+      <Cell
+        caption="Shot"
+        testID="slate-shot"
+        face="mono"
+        value={shot}
+        width={shotWidth}
+        height={height}
+        onPress={() => onOpen({ name: 'shot' })}
+      />
+      <Cell
+        caption="Take"
+        testID="slate-take"
+        face="dots"
+        value={take}
+        width={takeWidth}
+        height={height}
+        onPress={() => onOpen({ name: 'take' })}
+      />
+    </View>
+  );
+}
+
+function OnlyCamera({ camera, label, flag, width, height, onOpen }: RowProps & ShownLine): ReactElement {
+  const [wanted = 0] = share(width, [
+    [camera, 0.6],
+    [label, 4.8],
+  ]);
+  const cameraWidth = Math.min(wanted, Math.max(width - LEAST_FILE, NARROWEST));
+  return (
+    <View style={useReadoutStyles().row}>
+      <Cell
+        first
+        caption="Cam"
+        name="Camera"
+        testID="slate-camera"
+        face="mono"
+        value={camera}
+        width={cameraWidth}
+        height={height}
+        onPress={() => onOpen({ name: 'cameras' })}
+      />
+      <Cell
+        caption="Next file"
+        testID="slate-file"
+        face="mono"
+        value={label}
+        flag={flag}
+        width={width - cameraWidth}
+        height={height}
+        onPress={() => onOpen({ name: 'file', camera })}
+      />
+    </View>
+  );
+}
+
+interface ReadoutProps extends Position, RowProps {
+  dayId: string;
+  lines: readonly ShownLine[];
 }
 
 export function Readout({
-  currentScene,
-  currentShot,
-  nextTakeNumber,
-  camera,
-  label,
-  flag,
+  dayId,
+  scene,
+  shot,
+  takeNumber,
+  lines,
   width,
-  rowHeight,
+  height,
   onOpen,
 }: ReadoutProps): ReactElement {
-  const styles = useStyles();
-  const take = `T${nextTakeNumber}`;
-  const [sceneWidth = 0, shotWidth = 0, takeWidth = 0] = share(width, [
-    [currentScene, 2.3],
-    [currentShot, 1.6],
-    [take, 1.9],
-  ]);
-  // The file cell must also hold its caption and a flag.
-  const cameraWidth = Math.min(
-    share(width, [
-      [camera, 0.6],
-      [label, 4.8],
-    ])[0] ?? 0,
-    Math.max(width - 210, NARROWEST),
-  );
-  const cell = { height: rowHeight, onOpen };
+  const [only] = lines.length === 1 ? lines : [];
+  const longestName = Math.max(...lines.map(({ camera }) => emsOf(camera)));
+  const switchWidth = Math.min(NARROWEST + Math.max(longestName - 0.6, 0) * space.l, width / 3);
+  const row = { width, height, onOpen };
   return (
-    <View style={styles.readout}>
+    <View style={useStyles().readout}>
       <Stripes width={width} />
-      <View style={styles.row}>
-        <Cell
-          {...cell}
-          first
-          caption="Scene"
-          opens="scene"
-          face="dots"
-          value={currentScene}
-          width={sceneWidth}
-        />
-        <Cell {...cell} caption="Shot" opens="shot" face="dots" value={currentShot} width={shotWidth} />
-        <Cell {...cell} caption="Take" opens="take" face="dots" value={take} width={takeWidth} />
-      </View>
-      <View style={styles.row}>
-        <Cell {...cell} first caption="Cam" opens="camera" face="mono" value={camera} width={cameraWidth} />
-        <Cell
-          {...cell}
-          caption="Next file"
-          opens="file"
-          face="mono"
-          value={label}
-          flag={flag}
-          width={width - cameraWidth}
-        />
-      </View>
+      <SetupRow {...row} scene={scene} shot={shot} takeNumber={takeNumber} />
+      {only ? (
+        <OnlyCamera {...row} {...only} />
+      ) : (
+        lines.map((line) => (
+          <CameraLine
+            key={line.camera}
+            {...line}
+            dayId={dayId}
+            switchWidth={switchWidth}
+            width={width}
+            onOpen={onOpen}
+          />
+        ))
+      )}
     </View>
   );
 }
@@ -170,16 +166,4 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.readout,
     boxShadow: `0 1px 0 ${palette.keyShine}`,
   },
-  row: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.readoutRule },
-  cell: { paddingLeft: space.m, paddingRight: space.xs, paddingTop: space.xs },
-  ruled: { borderLeftWidth: 1, borderColor: palette.readoutRule },
-  pressed: { backgroundColor: palette.readoutPressed },
-  caption: {
-    height: CAPTION - space.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  flag: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.s },
-  value: { flex: 1, justifyContent: 'center' },
 }));

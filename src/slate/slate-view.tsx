@@ -4,47 +4,45 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NOT_SAVED } from '@/components/badge';
 import { useToasts } from '@/components/toast';
-import { fileWarnings, takeOffers } from '@/domain/slate/advice';
-import { liveCounter } from '@/domain/cards/counters';
+import { useNow } from '@/components/use-now';
 import { formatLabel } from '@/domain/cards/file-label';
-import type { Slate } from '@/domain/slate/slate';
-import type { TakeIndex } from '@/domain/slate/take-index';
-import { dateName, dayName } from '@/domain/records/wording';
+import { dayName } from '@/domain/records/wording';
+import { rollingLines } from '@/domain/slate/logging';
+import { nextUnusedShot, type Slate } from '@/domain/slate/slate';
 import { useIsUnsaved } from '@/store/hooks';
 import { verticalGradient } from '@/theme/gradient';
 import { radius } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 
 import { useGeometry } from './geometry';
-import { RatingKeys, SetupKeys } from './keys';
-import { Notices } from './notices';
-import type { OpenPanel } from './panels/slate-panel';
+import { logOn, RatingKeys, SetupKeys } from './keys';
+import { NoteBar } from './note-bar';
+import { adviceFor, hasAdvice, Notices } from './notices';
+import type { OnOpen } from './open-panel';
 import { Readout } from './readout';
 import { TakeList, type TakeListRef } from './take-list';
 import { TopBar } from './top-bar';
-import { TotalsBar } from './totals-bar';
-import { useClashesElsewhere, useOtherDays } from './use-other-days';
 
-interface SlateViewProps {
-  slate: Slate;
-  index: TakeIndex;
-  onOpen: (panel: OpenPanel) => void;
-}
-
-export function SlateView({ slate, index, onOpen }: SlateViewProps): ReactElement {
+export function SlateView({ slate, onOpen }: { slate: Slate; onOpen: OnOpen }): ReactElement {
   const styles = useStyles();
-  const { day, days, takes } = slate;
-  const { wide, barOverList, margin, gap, readoutWidth, readoutRow, ratingHeight, listWidth, rowsInView } =
-    useGeometry();
+  const { project, day, state, takes } = slate;
+  const dayId = day.id;
+  const { wide, barOverList, keysOverList, margin, gap, readoutWidth, readoutRow, ratingHeight, listWidth } =
+    useGeometry(state.lines.length);
   const insets = useSafeAreaInsets();
   const list = useRef<TakeListRef>(null);
-  const otherDays = useOtherDays(slate);
-  const clashesElsewhere = useClashesElsewhere(slate);
-  const unsaved = useIsUnsaved(day.id);
-  const warnings = fileWarnings(slate, index, otherDays);
-  const offers = takeOffers(slate, index, otherDays);
+  const unsaved = useIsUnsaved(dayId);
+  const advice = adviceFor(slate, useNow());
+  const logsFiles = rollingLines(slate).length > 0;
+  const lines = state.lines.map(({ camera, rolling, file }) => {
+    const warning = logsFiles ? advice.warnings.find((each) => each.camera === camera)?.flag : 'No file';
+    return { camera, rolling, label: formatLabel(file), flag: unsaved ? NOT_SAVED : warning };
+  });
+  const unused = nextUnusedShot(slate);
 
-  const hasOffer = offers.length > 0;
+  // A new take or a new offer is at the top of the list, which may have been scrolled.
+  const [newestId, hasOffer] = [takes[0]?.id, advice.offers.length > 0];
+  useEffect(() => list.current?.showTop(), [newestId]);
   useEffect(() => {
     if (hasOffer) list.current?.showTop();
   }, [hasOffer]);
@@ -52,10 +50,19 @@ export function SlateView({ slate, index, onOpen }: SlateViewProps): ReactElemen
 
   const topBar = (
     <TopBar
-      projectId={day.projectId}
-      dayTitle={`${dayName(day)}, ${dateName(day.date, 'short')}`}
-      hasTakes={takes.length > 0}
+      projectId={project.id}
+      projectName={project.name}
+      dayId={dayId}
+      dayName={dayName(day)}
+      date={day.date}
+      onOpen={onOpen}
     />
+  );
+  const keys = (
+    <>
+      <SetupKeys dayId={dayId} leadsTo={unused && (unused.shot || unused.scene)} onOpen={onOpen} />
+      <RatingKeys fixed height={ratingHeight} onRate={(rating) => logOn(dayId, rating)} />
+    </>
   );
   return (
     <View
@@ -68,33 +75,39 @@ export function SlateView({ slate, index, onOpen }: SlateViewProps): ReactElemen
       <View style={{ width: readoutWidth, marginHorizontal: margin, paddingBottom: gap, gap }}>
         {!barOverList && topBar}
         <Readout
-          currentScene={day.currentScene}
-          currentShot={day.currentShot}
-          nextTakeNumber={day.nextTakeNumber}
-          camera={day.camera}
-          label={formatLabel(liveCounter(day, days))}
-          flag={unsaved ? NOT_SAVED : warnings[0]?.flag}
+          dayId={dayId}
+          scene={state.scene}
+          shot={state.shot}
+          takeNumber={state.takeNumber}
+          lines={lines}
           width={readoutWidth}
-          rowHeight={readoutRow}
+          height={readoutRow}
           onOpen={onOpen}
         />
-        <SetupKeys scene={day.currentScene} shot={day.currentShot} onOpen={onOpen} />
-        <RatingKeys height={ratingHeight} onLog={() => list.current?.showTop()} />
+        {!keysOverList && keys}
       </View>
       <View style={styles.fill}>
-        {barOverList && <View style={{ paddingRight: margin, paddingBottom: gap }}>{topBar}</View>}
+        {(barOverList || keysOverList) && (
+          <View style={{ paddingRight: margin, paddingBottom: gap, gap }}>
+            {barOverList && topBar}
+            {keysOverList && keys}
+          </View>
+        )}
         <View
           style={styles.sheet}
           onLayout={({ nativeEvent }) => useToasts.setState({ ceiling: nativeEvent.layout.height })}>
-          <TotalsBar onNote={() => onOpen('note')} />
+          <NoteBar
+            newest={takes[0]}
+            nextNote={day.nextNote}
+            nextTakeNumber={state.takeNumber}
+            onOpen={onOpen}
+          />
           <TakeList
             ref={list}
-            takes={takes}
-            clashesElsewhere={clashesElsewhere}
+            slate={slate}
             width={listWidth}
-            rowsInView={rowsInView}
-            notices={<Notices offers={offers} warnings={warnings} onOpen={onOpen} />}
-            onEdit={onOpen}
+            notices={hasAdvice(advice) ? <Notices day={day} advice={advice} onOpen={onOpen} /> : null}
+            onOpen={onOpen}
           />
         </View>
       </View>

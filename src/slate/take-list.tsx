@@ -1,128 +1,117 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  createContext,
-  memo,
-  useContext,
-  useDeferredValue,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import { StyleSheet } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { NO_SCROLL_ANCHOR } from '@/components/card-list';
 import { Text } from '@/components/text';
+import { useToasts } from '@/components/toast';
 import { ToastClearance } from '@/components/toast-host';
-import { loggedSince } from '@/domain/slate/day-log';
-import type { Take } from '@/domain/records/schemas';
+import { sameSetup } from '@/domain/slate/setups';
+import type { Slate } from '@/domain/slate/slate';
+import type { Take } from '@/domain/slate/takes';
 import { useLogbook } from '@/store/hooks';
 import { space, TARGET } from '@/theme/metrics';
 
+import type { OnOpen } from './open-panel';
+import { useSwipe } from './swipe';
 import { TakeRow } from './take-row';
-import { TakeSummary } from './take-summary';
 
 export interface TakeListRef {
   showTop(): void;
 }
 
-const NO_TAKES: readonly Take[] = [];
+// In screenfuls of the list. Each new take moves every row that is drawn, so few are drawn ahead until it scrolls.
+const DRAWN = { atTop: 2, scrolled: 9 };
 
-// As a prop, a new header would make FlashList measure every row again.
-const HeaderContext = createContext<ReactNode>(null);
-
-function Header(): ReactNode {
-  return useContext(HeaderContext);
+function keyOf({ id }: Take): string {
+  return id;
 }
 
-interface RowsProps {
+function Empty(): ReactElement {
+  return (
+    <Text ink="secondary" centred style={styles.empty}>
+      No takes yet
+    </Text>
+  );
+}
+
+interface TakeListProps {
   ref: Ref<TakeListRef>;
-  takes: readonly Take[];
-  clashesElsewhere: ReadonlySet<string>;
+  slate: Slate;
   width: number;
-  showsCamera: boolean;
-  onEdit: (take: Take) => void;
+  notices: ReactElement | null;
+  onOpen: OnOpen;
 }
 
-const Rows = memo(function Rows({ ref, takes, clashesElsewhere, ...row }: RowsProps): ReactElement {
-  // The ratings on offer close by themselves as soon as any take changes.
-  const [choosingId, setChoosingId] = useState<string>();
-  const [offeredAmong, setOfferedAmong] = useState(takes);
-  if (offeredAmong !== takes) {
-    setOfferedAmong(takes);
-    setChoosingId(undefined);
-  }
+export function TakeList({ ref, slate, width, notices, onOpen }: TakeListProps): ReactElement {
+  const { takes } = slate;
+  const unsaved = useLogbook((state) => state.unsaved);
+  const swipe = useSwipe();
+  // The ratings on offer close by themselves as soon as their take changes.
+  const [choosing, setChoosing] = useState<Take>();
   const { bottom } = useSafeAreaInsets();
-  const list = useRef<FlashListRef<Take>>(null);
+  const { height } = useWindowDimensions();
+  const list = useRef<FlatList<Take>>(null);
+  const offset = useRef(0);
   const [scrolled, setScrolled] = useState(false);
+
   useImperativeHandle(ref, () => ({
     showTop: () => {
+      setChoosing(undefined);
       // Scrolling makes a browser lay the page out, even when nothing moves.
-      if (scrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
+      if (offset.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
     },
   }));
+  const reveal = (lowerEdge: number): void => {
+    const hidden = lowerEdge - (height - bottom - useToasts.getState().height);
+    if (hidden > 0)
+      list.current?.scrollToOffset({ offset: offset.current + hidden + space.s, animated: false });
+  };
+
   return (
-    <FlashList
-      ref={list}
-      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-      // Each new take moves every row that is drawn, so few are drawn ahead until the list scrolls.
-      drawDistance={scrolled ? undefined : TARGET / 2}
-      testID="take-list"
-      data={takes}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <TakeRow
-          {...row}
-          take={item}
-          clashesElsewhere={clashesElsewhere.has(item.id)}
-          choosingRating={item.id === choosingId}
-          onChooseRating={setChoosingId}
+    <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.fill}>
+        <FlatList
+          ref={list}
+          testID="take-list"
+          data={takes}
+          keyExtractor={keyOf}
+          renderItem={({ item: take, index }) => (
+            <TakeRow
+              take={take}
+              width={width}
+              origins={take.clips.map((clip) => slate.index.originOf(clip)).join('\0')}
+              sharesFile={take.clips.some((clip) => slate.index.sharesFile(clip))}
+              unsaved={take.clips.some(({ id }) => unsaved.has(id))}
+              opensSetup={!sameSetup(take, takes[index + 1] ?? take)}
+              choosingRating={take === choosing}
+              swipe={swipe}
+              onChooseRating={setChoosing}
+              onChooserShown={reveal}
+              onOpen={onOpen}
+            />
+          )}
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            offset.current = contentOffset.y;
+            setScrolled(contentOffset.y > 0);
+          }}
+          scrollEventThrottle={16}
+          initialNumToRender={Math.ceil(height / 2 / TARGET)}
+          windowSize={scrolled ? DRAWN.scrolled : DRAWN.atTop}
+          ListHeaderComponent={notices}
+          ListEmptyComponent={Empty}
+          ListFooterComponent={ToastClearance}
+          contentContainerStyle={{ paddingBottom: bottom + space.l }}
+          style={styles.rows}
         />
-      )}
-      ListHeaderComponent={Header}
-      ListFooterComponent={ToastClearance}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      contentContainerStyle={{ paddingBottom: bottom + space.l }}
-    />
+      </View>
+    </GestureDetector>
   );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // A browser would take a sideways drag for its own, and would keep old rows in view as new ones arrive.
+  rows: { touchAction: 'pan-y', overflowAnchor: 'none' } as ViewStyle,
+  empty: { padding: space.xl },
 });
-
-interface TakeListProps extends Omit<RowsProps, 'showsCamera'> {
-  rowsInView: number;
-  notices: ReactElement;
-}
-
-/** New takes show at once as plain summaries. The virtualised rows, which are slow to lay out, follow. */
-export function TakeList({ takes, rowsInView, notices, ...rows }: TakeListProps): ReactElement {
-  const showsCamera = useLogbook(({ log }) => (log?.index.cameraCount ?? 0) > 1);
-  const listed = useDeferredValue(takes, NO_TAKES);
-  const header = (
-    <>
-      {notices}
-      {loggedSince(listed, takes.slice(0, rowsInView)).map((take) => (
-        <TakeSummary
-          key={take.id}
-          take={take}
-          width={rows.width}
-          showsCamera={showsCamera}
-          clashesElsewhere={rows.clashesElsewhere.has(take.id)}
-        />
-      ))}
-      {takes.length + listed.length === 0 && (
-        <Text ink="secondary" centred style={styles.empty}>
-          No takes yet
-        </Text>
-      )}
-    </>
-  );
-  return (
-    <HeaderContext value={header}>
-      <Rows {...rows} takes={listed} showsCamera={showsCamera} />
-    </HeaderContext>
-  );
-}
-
-const styles = StyleSheet.create({ empty: { padding: space.xl } });

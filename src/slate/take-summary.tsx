@@ -2,25 +2,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, NOT_SAVED } from '@/components/badge';
-import { Icon, RATING_ICONS } from '@/components/icon';
+import { FileLabel } from '@/components/file-label';
+import { RatingMark, RingedNumber } from '@/components/take-marks';
 import { Text } from '@/components/text';
-import type { Take } from '@/domain/records/schemas';
-import { takeName } from '@/domain/records/wording';
+import { RATING_NAMES, setupName, takeName } from '@/domain/records/wording';
+import { labelsOf, type Take } from '@/domain/slate/takes';
 import { useTextScale } from '@/platform/text-scale';
-import { useIsUnsaved, useLogbook } from '@/store/hooks';
 import { useIsLargeText } from '@/theme/layout';
-import { space, TARGET } from '@/theme/metrics';
-import { themed } from '@/theme/theme';
+import { space } from '@/theme/metrics';
 import { growthLimit, monoWidth } from '@/theme/type';
 
 const RATING_WIDTH = 88;
-const RATING_INKS = { good: 'good', bad: 'secondary', circle: 'circle' } as const;
+const LEAST_NAME = 84;
+// An average letter of the small face that says which camera a file is from.
+const SMALL_LETTER = 7.5;
 
 export interface ListedTake {
   take: Take;
   width: number;
-  showsCamera: boolean;
-  clashesElsewhere: boolean;
+  /** Each clip's camera and card where its label needs them, parted by NUL. As text, it redraws a row only when it differs. */
+  origins: string;
+  sharesFile: boolean;
+  unsaved: boolean;
 }
 
 interface Summary {
@@ -31,20 +34,47 @@ interface Summary {
   content: ReactElement;
 }
 
-/** What a take's row shows and says. */
-export function useTakeSummary({ take, width, showsCamera, clashesElsewhere }: ListedTake): Summary {
-  const isDuplicate = useLogbook(({ log }) => log?.index.isDuplicate(take));
-  const sharesFile = useLogbook(({ log }) => log?.index.sharesFile(take)) || clashesElsewhere;
-  const unsaved = useIsUnsaved(take.id);
-  const largeText = useIsLargeText();
+interface ShownFile {
+  id: string;
+  label: string;
+  /** Its camera and card, and its rating if that is not the take's. */
+  remark: string;
+}
 
-  const name = takeName(take);
-  const rating = take.rating.toUpperCase();
-  const camera = showsCamera && take.camera ? `Cam ${take.camera}` : undefined;
+function filesOf({ take, origins }: ListedTake): ShownFile[] {
+  const from = origins.split('\0');
+  return take.clips.map(({ id, fileLabel: label, rating }, at) => {
+    const remarks = [from[at], rating !== take.rating && RATING_NAMES[rating], !label && 'no file'];
+    return { id, label, remark: remarks.filter(Boolean).join(', ') };
+  });
+}
+
+function Files({ files, width }: { files: readonly ShownFile[]; width?: number }): ReactElement {
+  return (
+    <View style={{ width }}>
+      {files.map(({ id, label, remark }) => (
+        <View key={id} style={[styles.file, width === undefined ? styles.wrapping : styles.atEnd]}>
+          {remark !== '' && (
+            <Text kind="badge" ink="secondary">
+              {remark}
+            </Text>
+          )}
+          {label !== '' && <FileLabel label={label} />}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** What a take's row shows and says. */
+export function useTakeSummary(listed: ListedTake): Summary {
+  const { take, width, sharesFile, unsaved } = listed;
+  const largeText = useIsLargeText();
+  const files = filesOf(listed);
   const spoken = [
-    `${name} ${rating} ${take.fileLabel}`.trim(),
-    camera,
-    isDuplicate && 'dup',
+    [takeName(take), take.rating.toUpperCase(), ...labelsOf(take)].join(' '),
+    ...files.map(({ remark }) => remark),
+    take.isDuplicate && 'dup',
     sharesFile && 'same file',
     unsaved && NOT_SAVED,
     take.notes,
@@ -52,41 +82,35 @@ export function useTakeSummary({ take, width, showsCamera, clashesElsewhere }: L
 
   const scale = Math.min(useTextScale(), growthLimit('tag'));
   const ratingWidth = RATING_WIDTH * scale;
-  const labelWidth = Math.ceil(monoWidth(take.fileLabel) * scale) + 1;
-  const labelInLine = /^[ -~]*$/.test(take.fileLabel) && labelWidth + ratingWidth + space.l < width / 2;
+  const widths = files.map(
+    ({ label, remark }) => monoWidth(label) + (remark ? remark.length * SMALL_LETTER + space.xs : 0),
+  );
+  const filesWidth = Math.ceil(Math.max(...widths) * scale) + space.xs;
+  const inLine =
+    files.every(({ label, remark }) => /^[ -~]*$/.test(label + remark)) &&
+    filesWidth + ratingWidth + 2 * space.l + LEAST_NAME * scale <= width;
   // Large text leaves a name too little room beside the rating, which then drops under it.
-  const stacks = largeText && !labelInLine;
+  const stacks = largeText && !inLine;
 
   return {
     spoken: spoken.filter(Boolean).join(', '),
-    ratingPlace: { width: ratingWidth, right: space.l + (labelInLine ? labelWidth : 0) },
+    ratingPlace: { width: ratingWidth, right: space.l + (inLine ? filesWidth : 0) },
     content: (
       <>
         <View style={[styles.line, stacks && styles.stacking]}>
-          <View style={[styles.wrapping, stacks ? styles.wholeName : styles.squeezedName]}>
-            <Text kind="label">{name}</Text>
-            {isDuplicate && <Badge text="dup" icon="content-duplicate" />}
-          </View>
-          <View style={[styles.rating, { width: ratingWidth }]}>
-            <Icon name={RATING_ICONS[take.rating]} size="small" ink={RATING_INKS[take.rating]} />
-            <Text kind="tag" ink={RATING_INKS[take.rating]}>
-              {rating}
+          <View style={[styles.file, styles.wrapping, stacks ? styles.wholeName : styles.squeezedName]}>
+            <Text kind="label">
+              {take.rating === 'circle' ? `${setupName(take.scene, take.shot)} ` : takeName(take)}
             </Text>
+            {take.rating === 'circle' && <RingedNumber takeNumber={take.takeNumber} />}
+            {take.isDuplicate && <Badge text="dup" icon="content-duplicate" />}
           </View>
-          {labelInLine && (
-            <Text kind="mono" style={{ width: labelWidth }}>
-              {take.fileLabel}
-            </Text>
-          )}
+          <RatingMark rating={take.rating} width={ratingWidth} />
+          {inLine && <Files files={files} width={filesWidth} />}
         </View>
-        {(!labelInLine || camera !== undefined || sharesFile || unsaved) && (
-          <View style={styles.wrapping}>
-            {!labelInLine && <Text kind="mono">{take.fileLabel}</Text>}
-            {camera !== undefined && (
-              <Text kind="tag" ink="secondary">
-                {camera}
-              </Text>
-            )}
+        {!inLine && <Files files={files} />}
+        {(sharesFile || unsaved) && (
+          <View style={[styles.file, styles.wrapping]}>
             {sharesFile && <Badge text="same file" />}
             {unsaved && <Badge text={NOT_SAVED} />}
           </View>
@@ -101,28 +125,12 @@ export function useTakeSummary({ take, width, showsCamera, clashesElsewhere }: L
   };
 }
 
-/** Looks like the take's row, and is far quicker to draw since it has no controls. */
-export function TakeSummary(listed: ListedTake): ReactElement {
-  const frame = useRowFrame();
-  const { spoken, content } = useTakeSummary(listed);
-  return (
-    <View testID="take-row" role="group" aria-label={spoken} style={[frame.padded, frame.ruled, styles.tall]}>
-      {content}
-    </View>
-  );
-}
-
-export const useRowFrame = themed((palette) => ({
-  ruled: { borderBottomWidth: 1, borderColor: palette.divider },
-  padded: { justifyContent: 'center', paddingHorizontal: space.l, paddingVertical: space.s },
-}));
-
 const styles = StyleSheet.create({
-  tall: { minHeight: TARGET + 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
   stacking: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   wholeName: { flexGrow: 1, maxWidth: '100%' },
   squeezedName: { flex: 1 },
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
-  rating: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.xs },
+  file: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
+  wrapping: { flexWrap: 'wrap' },
+  atEnd: { justifyContent: 'flex-end' },
 });

@@ -1,47 +1,87 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { undoName } from '@/commands/undo';
+import { undoLast } from '@/components/actions';
 import { Icon } from '@/components/icon';
 import { IconKey, Key } from '@/components/key';
 import { goBack, projectRoute } from '@/components/navigation';
+import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
+import { useNow } from '@/components/use-now';
+import { dateName } from '@/domain/records/wording';
 import { useLogbook } from '@/store/hooks';
-import { radius, space, TARGET } from '@/theme/metrics';
+import { logbook } from '@/store/launch';
+import { radius, space } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
 
-import { undo, useUndoableDeletion } from './removals';
+import type { OnOpen } from './open-panel';
 
-// More would push the rating keys down a small phone.
-const NAME_LINES = 2;
+const UNDO_WIDTH = 92;
+const CAPTION_LENGTH = 11;
+
+/** The end of a take's name says the most: "…hase / 2 T3". */
+function shortened(name: string): string {
+  const letters = [...name];
+  return letters.length > CAPTION_LENGTH ? `…${letters.slice(2 - CAPTION_LENGTH).join('')}` : name;
+}
+
+function UndoKey({ dayId }: { dayId: string }): ReactElement {
+  const styles = useStyles();
+  // What can be undone also changes as time passes.
+  useNow();
+  const name = useLogbook(() => undoName(logbook(), dayId));
+  return (
+    <Key
+      testID="undo-key"
+      name={name ? `Undo, ${name}` : 'Undo'}
+      disabled={!name}
+      onPress={() => undoLast(dayId)}
+      style={styles.undo}>
+      <View style={styles.undoWords}>
+        <Icon name="undo" size="small" />
+        <Text kind="key">Undo</Text>
+      </View>
+      {name ? (
+        <Text kind="keySmall" numberOfLines={1}>
+          {shortened(name)}
+        </Text>
+      ) : null}
+    </Key>
+  );
+}
 
 interface TopBarProps {
   projectId: string;
-  dayTitle: string;
-  hasTakes: boolean;
+  projectName: string;
+  dayId: string;
+  dayName: string;
+  date: string;
+  onOpen: OnOpen;
 }
 
-export function TopBar({ projectId, dayTitle, hasTakes }: TopBarProps): ReactElement {
+/** Each line of the title is one line at most, since more would move the rating keys. */
+export function TopBar({ projectId, projectName, dayId, dayName, date, onOpen }: TopBarProps): ReactElement {
   const styles = useStyles();
-  const projectName = useLogbook(({ projects }) => projects.find(({ id }) => id === projectId)?.name);
-  const deleted = useUndoableDeletion();
+  const dayTitle = `${dayName}, ${dateName(date, 'short')}`;
   return (
     <View style={styles.bar}>
       <IconKey name="Back" icon="chevron-left" onPress={() => goBack(projectRoute(projectId))} />
-      <View style={styles.plate}>
-        <Text role="heading" kind="key" numberOfLines={NAME_LINES} centred>
-          {projectName}
-        </Text>
-        <Text kind="keySmall" centred>
-          {dayTitle}
-        </Text>
-      </View>
-      <Key
-        name={deleted ? `Undo last take, restores ${deleted}` : 'Undo last take'}
-        disabled={!hasTakes && !deleted}
-        onPress={undo}>
-        <Icon name="undo" />
-        <Text kind="keySmall">Undo</Text>
-      </Key>
+      <Tappable
+        aria-label={`Day menu, ${projectName}, ${dayTitle}`}
+        onPress={() => onOpen({ name: 'menu' })}
+        style={styles.plate}>
+        <View style={styles.title}>
+          <Text kind="key" numberOfLines={1} centred>
+            {projectName}
+          </Text>
+          <Text kind="keySmall" numberOfLines={1} centred>
+            {dayTitle}
+          </Text>
+        </View>
+        <Icon name="chevron-down" size="small" />
+      </Tappable>
+      <UndoKey dayId={dayId} />
     </View>
   );
 }
@@ -50,12 +90,17 @@ const useStyles = themed((palette) => ({
   bar: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
   plate: {
     flex: 1,
-    minHeight: TARGET,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.m,
+    paddingLeft: space.s,
+    paddingRight: space.xs,
     borderRadius: radius.pill,
+    borderTopWidth: 2,
+    borderColor: palette.recess,
     backgroundColor: palette.plate,
-    boxShadow: `inset 0 2px 4px ${palette.recess}`,
   },
+  title: { flexShrink: 1 },
+  undo: { width: UNDO_WIDTH },
+  undoWords: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

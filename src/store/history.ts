@@ -8,7 +8,7 @@ export interface Step {
   /** The days whose histories hold it. */
   dayIds: readonly string[];
   at: number;
-  /** The form that it came from. All that one form saves is one step. */
+  /** The form that it came from, for that form's Discard. */
   form?: object;
 }
 

@@ -1,31 +1,35 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { deleteProject, moveProject } from '@/commands/projects';
+import { actReversibly } from '@/components/actions';
 import { UnsavedBadge } from '@/components/badge';
 import { Card } from '@/components/card';
 import { confirm } from '@/components/dialog';
 import { FlatButton, Row } from '@/components/row';
-import { moveProject } from '@/domain/records/projects';
+import { takeCount } from '@/domain/records/figures';
 import type { Project } from '@/domain/records/schemas';
 import { counted } from '@/domain/records/wording';
 import { announce } from '@/platform/announce';
+import { useLogbook } from '@/store/hooks';
 import { logbook } from '@/store/launch';
 import { daysOf } from '@/store/library';
-import { takeCount } from '@/store/summaries';
+
+import { projectDetail } from '../projects/project-detail';
 
 export function move(from: number, to: number): void {
   const { projects } = logbook().state;
   if (from === to || !projects[to]) return;
-  logbook().commit(moveProject(projects, from, to));
+  moveProject(logbook(), from, to);
   announce(`${projects[from]?.name} is now ${to + 1} of ${projects.length}`);
 }
 
 async function remove(project: Project): Promise<void> {
   const days = daysOf(logbook().state.days, project.id);
-  const contents = `${counted(days.length, 'day')} and ${counted(takeCount(logbook().state.stats, days), 'take')}`;
-  const message = `This deletes the project with its ${contents}. It can’t be undone.`;
+  const contents = `${counted(days.length, 'day')} and ${counted(takeCount(days), 'take')}`;
+  const message = `This deletes the project with its ${contents}.`;
   if (await confirm({ title: `Delete ${project.name}?`, message, action: 'Delete' })) {
-    logbook().commit({ removedProjects: [project.id] });
+    await actReversibly('Deleting', () => deleteProject(logbook(), project.id), `${project.name} deleted`);
   }
 }
 
@@ -39,9 +43,16 @@ interface ProjectCardProps {
 
 export function ProjectCard({ project, index, isLast, handle, onRename }: ProjectCardProps): ReactElement {
   const { name } = project;
+  const detail = useLogbook(({ days }) => projectDetail(days, project));
   return (
     <Card>
-      <Row testID="project-row" title={name} end={<UnsavedBadge id={project.id} />} beside={handle} />
+      <Row
+        testID="project-row"
+        title={name}
+        detail={detail}
+        end={<UnsavedBadge id={project.id} />}
+        beside={handle}
+      />
       <View style={styles.actions}>
         <FlatButton name={`Rename, ${name}`} words="Rename" ink="text" onPress={() => onRename(project)} />
         <FlatButton

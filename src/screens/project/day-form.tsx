@@ -1,51 +1,48 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
+import { addDay, changeDay, deleteDay, proposedDay } from '@/commands/days';
+import { actReversibly, useFormSteps } from '@/components/actions';
 import { Card } from '@/components/card';
 import { confirm } from '@/components/dialog';
 import { FormField, useAutosaveForm, useCreateForm, type Form } from '@/components/form';
 import { Panel } from '@/components/panel';
 import { Row } from '@/components/row';
-import { createDay, editDay, suggestDay, type DayDetails, type NewDay } from '@/domain/records/days';
+import type { DayLabel } from '@/domain/records/day-labels';
 import { dayForm, newDayForm } from '@/domain/records/forms';
 import type { Day, Project } from '@/domain/records/schemas';
-import { calendarDate, counted, dayName } from '@/domain/records/wording';
-import { newId } from '@/platform/ids';
+import { counted, dayName } from '@/domain/records/wording';
 import { logbook } from '@/store/launch';
-import { daysOf } from '@/store/library';
-import { takeCount } from '@/store/summaries';
 import { flushTyping } from '@/store/typing';
 
 function DayFields({
   form,
   children,
 }: {
-  form: Form<keyof DayDetails>;
+  form: Form<keyof typeof dayForm.shape>;
   children?: ReactElement;
 }): ReactElement {
   return (
     <Card>
       <FormField form={form} name="date" label="Date" kind="date" />
-      <FormField form={form} name="dayNumber" label="Day number" kind="number" />
+      <FormField form={form} name="dayNumber" label="Day number" kind="code" />
       <FormField form={form} name="unit" label="Unit" />
       {children}
     </Card>
   );
 }
 
-function suggestedTexts(project: Project): Record<keyof NewDay, string> {
-  const { days, settings } = logbook().state;
-  const day = suggestDay(project, daysOf(days, project.id), settings, calendarDate(new Date()));
-  return { ...day, dayNumber: String(day.dayNumber) };
-}
-
-function addDay(projectId: string, details: NewDay): void {
-  const days = daysOf(logbook().state.days, projectId);
-  logbook().commit({ days: [createDay(newId(), projectId, days, details, Date.now())] });
+function labelTexts({ date, dayNumber, daySuffix }: DayLabel): { date: string; dayNumber: string } {
+  return { date, dayNumber: `${dayNumber}${daySuffix}` };
 }
 
 export function NewDayPanel({ project, onClose }: { project: Project; onClose: () => void }): ReactElement {
-  const [suggested] = useState(() => suggestedTexts(project));
-  const form = useCreateForm(newDayForm, suggested, (details) => addDay(project.id, details), onClose);
+  const [proposed] = useState(() => proposedDay(logbook(), project));
+  const form = useCreateForm(
+    newDayForm,
+    { ...labelTexts(proposed), unit: proposed.unit, camera: proposed.camera },
+    ({ dayNumber, ...details }) => addDay(logbook(), project.id, { ...details, ...dayNumber }),
+    onClose,
+  );
   return (
     <Panel title="New day" onClose={form.cancel} onSave={form.save}>
       <DayFields form={form}>
@@ -55,28 +52,29 @@ export function NewDayPanel({ project, onClose }: { project: Project; onClose: (
   );
 }
 
-function saveDay(original: Day, edit: Partial<DayDetails>): void {
-  const { days } = logbook().state;
-  const day = days.get(original.id);
-  if (day)
-    logbook().commit({ days: [editDay(day, daysOf(days, day.projectId), edit, Date.now(), original)] });
-}
-
-async function deleteDay(dayId: string): Promise<boolean> {
+async function askToDelete(dayId: string): Promise<boolean> {
   flushTyping();
-  const { days, stats } = logbook().state;
-  const day = days.get(dayId);
+  const day = logbook().held.day(dayId);
   if (!day) return true;
-  const message = `This deletes the day and its ${counted(takeCount(stats, [day]), 'take')}. It can’t be undone.`;
-  const confirmed = await confirm({ title: `Delete ${dayName(day)}?`, message, action: 'Delete' });
-  if (confirmed) logbook().commit({ removedDays: [dayId] });
-  return confirmed;
+  const message = `This deletes the day and its ${counted(day.figures.takeCount, 'take')}.`;
+  if (!(await confirm({ title: `Delete ${dayName(day)}?`, message, action: 'Delete' }))) return false;
+  return actReversibly('Deleting', () => deleteDay(logbook(), day), `${dayName(day)} deleted`);
 }
 
 /** `original` is the day as it was when the panel opened. */
 export function EditDayPanel({ original, onClose }: { original: Day; onClose: () => void }): ReactElement {
-  const texts = { date: original.date, dayNumber: String(original.dayNumber), unit: original.unit ?? '' };
-  const form = useAutosaveForm(dayForm, texts, (edit) => saveDay(original, edit));
+  const steps = useFormSteps(original.id);
+  // The number goes with every save, so that a suffix given for a passing date does not stay.
+  const number = useRef({ dayNumber: original.dayNumber, daySuffix: original.daySuffix });
+  const form = useAutosaveForm(
+    dayForm,
+    { ...labelTexts(original), unit: original.unit ?? '' },
+    ({ dayNumber, ...edit }) => {
+      number.current = dayNumber ?? number.current;
+      void steps.act(changeDay({ ...edit, ...number.current }));
+    },
+    steps,
+  );
   return (
     <Panel title="Edit day" recordId={original.id} onClose={() => form.finish(onClose)}>
       <DayFields form={form} />
@@ -85,7 +83,7 @@ export function EditDayPanel({ original, onClose }: { original: Day; onClose: ()
           title="Delete"
           icon="trash-can-outline"
           ink="destructive"
-          onPress={() => void deleteDay(original.id).then((gone) => gone && onClose())}
+          onPress={() => void askToDelete(original.id).then((gone) => gone && onClose())}
         />
       </Card>
     </Panel>

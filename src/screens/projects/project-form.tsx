@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { addProject, editProject } from '@/commands/projects';
 import { Card } from '@/components/card';
 import { FormField, useAutosaveForm, useCreateForm, type Form } from '@/components/form';
 import { Panel } from '@/components/panel';
 import { projectForm } from '@/domain/records/forms';
-import { createProject, editProject, type ProjectDetails } from '@/domain/records/projects';
+import type { ProjectDetails } from '@/domain/records/projects';
 import type { Project } from '@/domain/records/schemas';
-import { newId } from '@/platform/ids';
 import { logbook } from '@/store/launch';
 
 interface FieldsProps {
@@ -41,23 +41,13 @@ function textsOf(project?: Project): ProjectDetails {
   };
 }
 
-function addProject(details: ProjectDetails): void {
-  const { projects, settings } = logbook().state;
-  logbook().commit({ projects: [createProject(newId(), projects, details, settings.deviceId, Date.now())] });
-}
-
 export function NewProjectPanel({ onClose }: { onClose: () => void }): ReactElement {
-  const form = useCreateForm(projectForm, textsOf(), addProject, onClose);
+  const form = useCreateForm(projectForm, textsOf(), (details) => addProject(logbook(), details), onClose);
   return (
     <Panel title="New project" onClose={form.cancel} onSave={form.save}>
       <ProjectFields form={form} onSubmit={form.save} />
     </Panel>
   );
-}
-
-function saveProject(projectId: string, edit: Partial<ProjectDetails>): void {
-  const project = logbook().state.projects.find(({ id }) => id === projectId);
-  if (project) logbook().commit({ projects: [editProject(project, edit, Date.now())] });
 }
 
 export function EditProjectPanel({
@@ -67,7 +57,9 @@ export function EditProjectPanel({
   project: Project;
   onClose: () => void;
 }): ReactElement {
-  const form = useAutosaveForm(projectForm, textsOf(project), (edit) => saveProject(project.id, edit));
+  const form = useAutosaveForm(projectForm, textsOf(project), (edit) =>
+    editProject(logbook(), project.id, edit),
+  );
   const done = (): void => form.finish(onClose);
   return (
     <Panel title="Edit project" recordId={project.id} onClose={done}>

@@ -6,19 +6,23 @@ import { Card } from '@/components/card';
 import { CardList } from '@/components/card-list';
 import { IconKey, WordKey } from '@/components/key';
 import { Message } from '@/components/message';
-import { projectRoute, slateLink } from '@/components/navigation';
+import { dayRoute, projectRoute, slateLink } from '@/components/navigation';
 import { Panel } from '@/components/panel';
 import { Chevron, Row } from '@/components/row';
 import { Screen } from '@/components/screen';
-import { groupBy } from '@/domain/records/change';
+import { useNow } from '@/components/use-now';
+import { latestDay } from '@/domain/records/figures';
 import type { Day, Project } from '@/domain/records/schemas';
-import { OLDEST } from '@/domain/records/stamps';
-import { counted, dateName, dayName, setupName } from '@/domain/records/wording';
+import { dayName, takeName } from '@/domain/records/wording';
+import { stateOf } from '@/domain/slate/following';
+import { hasWrapped } from '@/domain/slate/today';
 import { useLibrary } from '@/store/hooks';
-import { dayLastLogged, lastEdited } from '@/store/summaries';
+import { daysOf, type Library } from '@/store/library';
 
 import { startImport } from '../import/start-import';
+import { projectDetail } from './project-detail';
 import { NewProjectPanel } from './project-form';
+import { loadToday, todayTitle } from './today';
 
 function Menu({ onClose }: { onClose: () => void }): ReactElement {
   const choose = (action: () => void) => (): void => {
@@ -40,15 +44,34 @@ function Menu({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-function ContinueRow({ day, projectName }: { day: Day; projectName?: string }): ReactElement {
-  const position = `${setupName(day.currentScene, day.currentShot)} T${day.nextTakeNumber}`;
+async function openToday(wrapped: Day): Promise<void> {
+  const today = await loadToday(wrapped);
+  if (today) router.navigate(dayRoute(today.id));
+}
+
+/** Back to the day last logged. If that day has wrapped, today's comes first. */
+function ContinueCard({ day, library }: { day: Day; library: Library }): ReactElement {
+  const now = useNow();
+  const days = daysOf(library.days, day.projectId);
+  const projectName = library.projects.find(({ id }) => id === day.projectId)?.name;
+  const wrapped = hasWrapped(day, now);
   return (
     <Card>
+      {wrapped && (
+        <Row
+          title={todayTitle(day, days, now)}
+          icon="calendar-arrow-right"
+          ink="action"
+          detail={projectName}
+          end={<Chevron />}
+          onPress={() => void openToday(day)}
+        />
+      )}
       <Row
         title="Continue"
         icon="movie-open"
-        ink="action"
-        detail={`${projectName}, ${dayName(day)}, ${position}`}
+        ink={wrapped ? 'text' : 'action'}
+        detail={`${projectName}, ${dayName(day)}, ${takeName(stateOf(day, days))}`}
         end={<Chevron />}
         {...slateLink(day.id)}
       />
@@ -60,29 +83,22 @@ export function ProjectsScreen(): ReactElement {
   const library = useLibrary();
   const [panel, setPanel] = useState<'new' | 'menu'>();
   const close = (): void => setPanel(undefined);
-  const daysByProject = groupBy(library.days.values(), (day) => day.projectId);
-  const lastLogged = dayLastLogged(library);
+  const lastLogged = latestDay(library.days.values(), 'activeAt');
 
-  const renderRow = (project: Project): ReactElement => {
-    const days = daysByProject.get(project.id) ?? [];
-    const edited = lastEdited(library.stats, project, days);
-    return (
-      <Row
-        testID="project-row"
-        title={project.name}
-        detail={
-          counted(days.length, 'day') + (edited === OLDEST ? '' : `, edited ${dateName(edited, 'plain')}`)
-        }
-        end={
-          <>
-            <UnsavedBadge id={project.id} />
-            <Chevron />
-          </>
-        }
-        onPress={() => router.navigate(projectRoute(project.id))}
-      />
-    );
-  };
+  const renderRow = (project: Project): ReactElement => (
+    <Row
+      testID="project-row"
+      title={project.name}
+      detail={projectDetail(library.days, project)}
+      end={
+        <>
+          <UnsavedBadge id={project.id} />
+          <Chevron />
+        </>
+      }
+      onPress={() => router.navigate(projectRoute(project.id))}
+    />
+  );
 
   return (
     <Screen
@@ -98,14 +114,7 @@ export function ProjectsScreen(): ReactElement {
         items={library.projects}
         keyOf={({ id }) => id}
         renderRow={renderRow}
-        header={
-          lastLogged && (
-            <ContinueRow
-              day={lastLogged}
-              projectName={library.projects.find(({ id }) => id === lastLogged.projectId)?.name}
-            />
-          )
-        }
+        header={lastLogged && <ContinueCard day={lastLogged} library={library} />}
         empty={
           <Message icon="movie-open-outline" title="No projects yet">
             <WordKey name="Create" tone="action" onPress={() => setPanel('new')} />

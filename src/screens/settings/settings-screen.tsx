@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { editSettings } from '@/commands/projects';
 import { UnsavedBadge } from '@/components/badge';
 import { Card, Section } from '@/components/card';
 import { Choice, type Option } from '@/components/choice';
@@ -25,7 +26,7 @@ const THEMES: readonly Option<Settings['theme']>[] = [
 ];
 
 function saveSettings(edit: Partial<Settings>): void {
-  logbook().commit({ settings: { ...logbook().state.settings, ...edit } });
+  editSettings(logbook(), edit);
 }
 
 export function SettingsScreen(): ReactElement {

@@ -1,57 +1,68 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { newCard, setCounter } from '@/commands/cameras';
+import { useFormSteps } from '@/components/actions';
 import { Card } from '@/components/card';
 import { Field } from '@/components/field';
 import { FormField, useAutosaveForm } from '@/components/form';
 import { Panel } from '@/components/panel';
 import { Chevron, Row } from '@/components/row';
 import { readCardFile, type CardReading } from '@/domain/cards/camera-file-names';
-import { liveCounter } from '@/domain/cards/counters';
-import { formatLabel, stepFile } from '@/domain/cards/file-label';
+import { FIRST_FILE, formatLabel, stepFile } from '@/domain/cards/file-label';
+import { looksCutShort } from '@/domain/cards/whole-name';
 import { counterForm } from '@/domain/records/forms';
 import type { FileCount } from '@/domain/records/schemas';
 import { nextReel } from '@/domain/cards/reels';
-import { setCounter } from '@/domain/slate/slate';
+import { lineOf } from '@/domain/slate/slate';
 import { flushTyping, saveOnCommit } from '@/store/typing';
 
-import { act, newCard } from '../actions';
+import type { SlatePanelProps } from '../open-panel';
 import { CounterPreview } from './counter-preview';
-import type { SlatePanelProps } from './slate-panel';
 
 function asTexts({ prefix, number, padding }: FileCount): Record<keyof FileCount, string> {
   return { prefix, number: String(number), padding: String(padding) };
-}
-
-function saveCounter(edit: Partial<FileCount>): void {
-  act((slate, now) => setCounter(slate, { ...liveCounter(slate.day, slate.days), ...edit }, now));
 }
 
 function readTyped(name: string): CardReading | undefined {
   return name.trim() === '' ? undefined : readCardFile(name);
 }
 
-export function CounterPanel({ slate: { day, days }, onClose }: SlatePanelProps): ReactElement {
-  const live = liveCounter(day, days);
-  const form = useAutosaveForm(counterForm, asTexts(live), saveCounter);
+const CUT_SHORT = 'That looks like part of a name. Type all of it, with its ending, such as .MP4.';
+
+export function CounterPanel({ slate, camera, onClose }: SlatePanelProps & { camera: string }): ReactElement {
+  const { day } = slate;
+  const live = lineOf(slate, camera)?.file ?? { ...FIRST_FILE, checked: false };
+  const [known] = useState(live.checked ? live : undefined);
+  const steps = useFormSteps(day.id);
+  const saveCounter = (edit: Partial<FileCount>): void => void steps.act(setCounter(camera, edit));
+  const form = useAutosaveForm(counterForm, asTexts(live), saveCounter, steps);
   const count = counterForm.safeParse(useWatch({ control: form.control })).data ?? stepFile(live, 0);
   const [lastFile, setLastFile] = useState('');
   const [choosingRestart, setChoosingRestart] = useState(false);
   const lastFileOwner = useRef(null);
   const reading = readTyped(lastFile);
 
+  const faultIn = (name: string, typed: CardReading | undefined): string | undefined => {
+    if (!typed || 'refusal' in typed) return typed?.refusal;
+    return looksCutShort(name, typed.next, known) ? CUT_SHORT : undefined;
+  };
   // Half of a name reads as some other counter, so only the preview follows the typing.
   const typeLastFile = (name: string): void => {
     const typed = readTyped(name);
-    const next = typed && 'next' in typed ? typed.next : undefined;
+    const next = typed && 'next' in typed && !faultIn(name, typed) ? typed.next : undefined;
     saveOnCommit(lastFileOwner, () => next && saveCounter(next));
     setLastFile(name);
     form.show(asTexts(next ?? live));
   };
+  const finish = (leave: () => void): void => {
+    const message = faultIn(lastFile, reading);
+    form.finish(leave, message === undefined ? undefined : { field: 'Last file on the card', message });
+  };
 
   const start = (first: FileCount): void =>
-    form.finish(() => {
-      newCard(first);
+    finish(() => {
+      void steps.actWithUndo(newCard(camera, first), `New card, next file ${formatLabel(first)}`);
       onClose();
     });
   const reel = nextReel(count);
@@ -59,10 +70,7 @@ export function CounterPanel({ slate: { day, days }, onClose }: SlatePanelProps)
   const field = { form, onEdit: () => setLastFile('') };
 
   return (
-    <Panel
-      title={`File counter, camera ${day.camera}`}
-      recordId={day.id}
-      onClose={() => form.finish(onClose)}>
+    <Panel title={`File counter, camera ${camera}`} recordId={day.id} onClose={() => finish(onClose)}>
       <CounterPreview
         count={count}
         dropsTime={reading !== undefined && 'next' in reading && reading.dropsTime}

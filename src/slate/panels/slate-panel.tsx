@@ -1,38 +1,49 @@
 import type { ReactElement } from 'react';
 
-import type { Take } from '@/domain/records/schemas';
-import type { Slate } from '@/domain/slate/slate';
+import { ExportPanel } from '@/screens/export/export-panel';
+import { TakeEditor } from '@/screens/take/take-editor';
 
-import { CameraPanel } from './camera-panel';
+import type { OnOpen, OpenPanel, SlatePanelProps } from '../open-panel';
+import { CamerasPanel } from './cameras-panel';
 import { CounterPanel } from './counter-panel';
-import { NotePanel } from './note-panel';
+import { DayMenu } from './day-menu';
+import { NoteNextPanel, NotePanel } from './note-panel';
+import { RemovedPanel } from './removed-panel';
 import { SetupPanel } from './setup-panel';
-import { TakeEditor } from './take-editor';
 
-export type PanelName = 'scene' | 'shot' | 'take' | 'camera' | 'file' | 'note';
-
-/** A take opens in the Take Editor. */
-export type OpenPanel = PanelName | Take;
-
-export interface SlatePanelProps {
-  slate: Slate;
-  onClose: () => void;
-}
-
-export function SlatePanel({ panel, ...props }: SlatePanelProps & { panel: OpenPanel }): ReactElement | null {
-  const newest = props.slate.takes[0];
-  switch (panel) {
+export function SlatePanel({
+  panel,
+  onOpen,
+  ...props
+}: SlatePanelProps & { panel: OpenPanel; onOpen: OnOpen }): ReactElement {
+  const { slate, onClose } = props;
+  switch (panel.name) {
     case 'scene':
     case 'shot':
     case 'take':
-      return <SetupPanel {...props} tapped={panel} />;
-    case 'camera':
-      return <CameraPanel {...props} />;
+      return <SetupPanel {...props} tapped={panel.name} />;
+    case 'cameras':
+      return <CamerasPanel {...props} />;
     case 'file':
-      return <CounterPanel {...props} />;
+      return <CounterPanel {...props} camera={panel.camera} />;
     case 'note':
-      return newest ? <NotePanel take={newest} onClose={props.onClose} /> : null;
-    default:
-      return <TakeEditor {...props} original={panel} />;
+      return <NotePanel take={panel.take} onClose={onClose} />;
+    case 'note-next':
+      return <NoteNextPanel {...props} />;
+    case 'editor':
+      return <TakeEditor original={panel.take} onClose={onClose} />;
+    case 'menu':
+      return <DayMenu {...props} onOpen={onOpen} />;
+    case 'removed':
+      return <RemovedPanel {...props} />;
+    case 'export':
+      return (
+        <ExportPanel
+          project={slate.project}
+          suggested={panel.format}
+          dayId={panel.format === 'report' ? slate.day.id : undefined}
+          onClose={onClose}
+        />
+      );
   }
 }

@@ -2,19 +2,24 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/row';
 import { formatLabel, stepFile } from '@/domain/cards/file-label';
-import type { FileCount } from '@/domain/records/schemas';
 import type { Shift } from '@/domain/cards/repair';
-
-import { shiftSubject } from '../actions';
+import type { FileCount } from '@/domain/records/schemas';
+import { counted, listed, takeName } from '@/domain/records/wording';
 
 const MOST_LISTED = 5;
+
+export function shiftSubject({ later, counter }: Shift): string {
+  return listed(
+    [later.length > 0 ? counted(later.length, 'later take') : [], counter ? 'the counter' : []].flat(),
+  );
+}
 
 function preview({ by, later, counter }: Shift): string {
   const move = (name: string, from: FileCount): string =>
     `${name}: ${formatLabel(from)} → ${formatLabel(stepFile(from, by))}`;
   const shown = later.length > MOST_LISTED ? [...later.slice(0, 2), undefined, ...later.slice(-2)] : later;
   const takes = shown.map((item) =>
-    item ? move(`T${item.take.takeNumber}`, item.from) : `and ${later.length - 4} more`,
+    item ? move(takeName(item.clip), item.from) : `and ${later.length - 4} more`,
   );
   return [...takes, ...(counter ? [move('Next file', counter)] : [])].join('\n');
 }
