@@ -17,7 +17,8 @@ import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import { setPosition } from '@/domain/slate/slate';
+import { addCamera } from '@/commands/cameras';
+import { goTo } from '@/commands/slate';
 
 const rowNames = () => screen.queryAllByTestId('take-row').map((row) => row.props.accessibilityLabel);
 const haptic = Platform.OS === 'ios' ? impactAsync : performAndroidHapticsAsync;
@@ -37,7 +38,7 @@ test('check 2: one tap logs 5 T1 GOOD C007 and moves the slate to T2 and C008', 
   expect(screen.getByTestId('slate-file')).toHaveTextContent('C008');
   expect(db.dump()).toMatchObject({
     takes: [{ scene: '5', fileLabel: 'C007' }],
-    shoot_days: [{ nextTakeNumber: 2, fileNextNumber: 8 }],
+    shoot_days: [{ nextTakeNumber: 2, counters: [{ number: 8 }] }],
   });
 });
 
@@ -48,7 +49,7 @@ test('50 taps in one tick give 50 takes, of which only a screenful is drawn', as
     for (let taps = 0; taps < 50; taps++) fireEvent.press(good);
   });
   await settle();
-  const stored = db.rows('SELECT takeNumber, fileNumber FROM takes ORDER BY loggedAt');
+  const stored = db.rows('SELECT takeNumber, fileNumber FROM takes ORDER BY place');
   expect(stored).toEqual(Array.from({ length: 50 }, (_, at) => ({ takeNumber: at + 1, fileNumber: at + 1 })));
   expect(rowNames()).toContain('1 T50 GOOD C0050');
   expect(rowNames().length).toBeLessThan(30);
@@ -56,11 +57,11 @@ test('50 taps in one tick give 50 takes, of which only a screenful is drawn', as
 
 test('each rating is felt in its own way and spoken, and haptics can be off', async () => {
   const device = await Device.shooting({ prefix: 'A001C', number: 40, padding: 3 });
-  device.act((slate, now) => setPosition(slate, { currentScene: '14A', currentShot: '2' }, now));
+  device.do(goTo({ scene: '14A', shot: '2', takeNumber: 1 }), addCamera);
   await startOnSlate(device);
   await tap('Good', 'Bad', 'Circle');
   expect(new Set(haptic.mock.calls.flat()).size).toBe(3);
-  expect(announcements().at(-1)).toBe('14A shot 2 take 3, Circle, A001C042');
+  expect(announcements().at(-1)).toBe('14A shot 2 take 3, Circle, A001C042, B001C003');
 
   await tap('Back', 'Back', 'Menu', 'Settings');
   fireEvent.press(screen.getByRole('switch', { name: 'Haptics' }));

@@ -3,10 +3,11 @@ import { counterForm, newDayForm, noteForm, projectForm, setupForm } from './for
 const faultOf = (rule, text) => rule.safeParse(text).error?.issues[0].message;
 
 test('text keeps what was typed apart from outer spaces, and an emoji counts once', () => {
-  expect(setupForm.parse({ scene: ' R14b ', shot: '', takeNumber: ' ０７ ' })).toEqual({
+  expect(setupForm.parse({ scene: ' R14b ', shot: '', takeNumber: ' ０７ ', description: '' })).toEqual({
     scene: 'R14b',
     shot: '',
     takeNumber: 7,
+    description: '',
   });
   expect(faultOf(setupForm.shape.scene, '🎬'.repeat(20))).toBeUndefined();
   expect(counterForm.parse({ prefix: '', number: '0', padding: '1' })).toEqual({
@@ -17,6 +18,16 @@ test('text keeps what was typed apart from outer spaces, and an emoji counts onc
 });
 
 test.each([
+  ['2', 2, ''],
+  [' 12 B', 12, 'b'],
+  ['２ｃ', 2, 'c'],
+])('the day number "%s" is %d with the suffix "%s"', (typed, dayNumber, daySuffix) => {
+  expect(newDayForm.shape.dayNumber.parse(typed)).toEqual({ dayNumber, daySuffix });
+});
+
+test.each([
+  [newDayForm.shape.dayNumber, 'b', 'Enter a number from 1, such as 2 or 2b'],
+  [newDayForm.shape.dayNumber, '2b!', 'Enter a number from 1, such as 2 or 2b'],
   [projectForm.shape.name, '  ', 'Can’t be empty'],
   [projectForm.shape.name, 'x'.repeat(81), 'Use 80 characters or fewer'],
   [setupForm.shape.scene, '🎬'.repeat(21), 'Use 20 characters or fewer'],

@@ -74,8 +74,13 @@ function resolve(day: Day, unit: Wrap, project: Wrap): SlateState {
     return settledFile(own) ?? unit.files.get(cameraKey(camera)) ?? nextFile(guess, false);
   };
   const cameras = day.followsCameras && followed ? followedCameras(day, followed.lines) : day.cameras;
+  // A camera that is alone has no switch, and so always rolls.
   const lines = cameras
-    .map(({ name, rolling }) => ({ camera: name, rolling, file: fileOf(name) }))
+    .map(({ name, rolling }) => ({
+      camera: name,
+      rolling: rolling || cameras.length === 1,
+      file: fileOf(name),
+    }))
     .sort((a, b) => compareNaturally(a.camera, b.camera));
   return day.followsSetup && followed
     ? { scene: followed.scene, shot: followed.shot, takeNumber: 1, lines }

@@ -1,9 +1,9 @@
 import { cardKey, withCounter, type CardFile } from '../cards/counters';
 import { clipFile, countOf, formatLabel, NO_FILE, stepFile, stepNumber } from '../cards/file-label';
-import type { Change } from '../records/change';
+import { sameValue, type Change } from '../records/change';
 import type { Clip, Day, Rating, Settings } from '../records/schemas';
 import { toStamp, zoneAt } from '../records/stamps';
-import { atPosition, camerasOf, withCameras, type Line, type Position } from './following';
+import { atPosition, camerasOf, stateOf, withCameras, type Line, type Position } from './following';
 import { hasPhrase } from './notes';
 import { lineOf, movedTo, type Slate } from './slate';
 import { slateKey, type Take } from './takes';
@@ -116,11 +116,27 @@ function movingCounters(slate: Slate, day: Day, clips: readonly Clip[], from: nu
   }, day);
 }
 
+/** A day that is left with no take follows again, for each camera where that shows the same file. */
+function followingAgain({ days }: Slate, day: Day): Day {
+  const linesOf = (version: Day): readonly Line[] =>
+    stateOf(
+      version,
+      days.map((other) => (other.id === day.id ? version : other)),
+    ).lines;
+  return linesOf(day).reduce((kept, { camera, file }, at) => {
+    const tried = withCounter(kept, camera, file, 'proposed');
+    return sameValue(linesOf(tried)[at]?.file, file) ? tried : kept;
+  }, day);
+}
+
 /** Undoes a take that the history no longer has. A counter that has moved since the take stays. */
 export function takeBack(slate: Slate, take: Take, now: number): { change: Change; countersStay: boolean } {
   const day = movingCounters(slate, movedTo(slate, positionOf(take)), take.clips, 1, 0);
   return {
-    change: { clips: removed(take.clips, now), days: [day] },
+    change: {
+      clips: removed(take.clips, now),
+      days: [slate.takes.length === 1 ? followingAgain(slate, day) : day],
+    },
     countersStay: take.clips.some((clip) => clip.fileLabel !== '' && !counterStands(slate, clip, 1)),
   };
 }
