@@ -37,7 +37,9 @@ test('a take logged after a swipe is undone first', async ({ app }) => {
   await app.expectRows(THREE);
 });
 
-test('an undone take waits under Removed through a restart, and Restore puts it back in place', async ({ app }) => {
+test('an undone take waits under Removed through a restart, and Restore puts it back in place', async ({
+  app,
+}) => {
   await app.swipeByTouch(app.row('1 T2 GOOD A001C041'));
   await app.restart();
   await expect(app.undoKey).toContainText('1 T3');
@@ -70,7 +72,10 @@ test('on a day from last week the Undo key is off', async ({ app, page }) => {
   await expect(app.undoKey).toBeDisabled();
 });
 
-test('Discard puts back a take number, a scene and a day number that were saved half-typed', async ({ app, page }) => {
+test('Discard puts back a take number, a scene and a day number that were saved half-typed', async ({
+  app,
+  page,
+}) => {
   const discard = async (field, half, whole) => {
     await app.fill({ [field]: half });
     await page.waitForTimeout(400);
@@ -124,7 +129,10 @@ for (const [gap, viewport] of [
   [250, { width: 375, height: 667 }],
   [400, { width: 430, height: 932 }],
 ]) {
-  test(`a double tap on a camera’s row or clip is one action, at ${viewport.width} wide and ${gap} ms`, async ({ app, page }) => {
+  test(`a double tap on a camera’s row or clip is one action, at ${viewport.width} wide and ${gap} ms`, async ({
+    app,
+    page,
+  }) => {
     await page.setViewportSize(viewport);
     await app.touch('Camera');
     await doubleTap(app.button('Add camera'), { gap });
@@ -148,7 +156,10 @@ test('a day keeps its b with a new date, and deleting it can be undone', async (
   await app.expectRows(THREE);
 });
 
-test('merging two projects of one name tells them apart, names the suffix, and can be undone', async ({ app, page }) => {
+test('merging two projects of one name tells them apart, names the suffix, and can be undone', async ({
+  app,
+  page,
+}) => {
   await app.goHome();
   await app.createProject('Night Swim');
   await app.shown('project-row').filter({ hasText: '0 days' }).click();
@@ -158,7 +169,9 @@ test('merging two projects of one name tells them apart, names the suffix, and c
   await app.option('Source, Night Swim, 1 day').click();
   await app.option('Target, Night Swim, 2 days').click();
   await app.tap('Merge');
-  await expect(page.getByRole('alertdialog')).toContainText(/Night Swim \(1 day, .* into Night Swim \(2 days, .*Day 1 becomes Day 1b/);
+  await expect(page.getByRole('alertdialog')).toContainText(
+    /Night Swim \(1 day, .* into Night Swim \(2 days, .*Day 1 becomes Day 1b/,
+  );
   await app.confirm('Merge');
   await expect(app.shown('project-row')).toHaveText([/3 days/]);
   await app.tap('Undo');

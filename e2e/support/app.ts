@@ -14,6 +14,8 @@ function named(name: string): RegExp {
 
 /** Uses the app as a person does, finding controls as a screen reader would. */
 export class App {
+  private lastTouch = { across: 0, down: 0, at: 0 };
+
   constructor(readonly page: Page) {
     watchForErrors(page.context());
   }
@@ -103,9 +105,56 @@ export class App {
     await this.tap(...ratings);
   }
 
-  async switchCamera(camera: string): Promise<void> {
-    await this.open('camera');
-    await this.option(`Camera ${camera}`).click();
+  get undoKey(): Locator {
+    return this.shown('undo-key');
+  }
+
+  async undo(times = 1): Promise<void> {
+    for (let time = 0; time < times; time++) await this.undoKey.click();
+  }
+
+  cameraSwitch(camera: string): Locator {
+    return this.page.getByRole('switch', { name: `Camera ${camera}` });
+  }
+
+  /** Adds the next camera, and sets the last file on its card if one is given. */
+  async addCamera(lastFile?: string): Promise<void> {
+    await this.tap('Day menu', 'Cameras', 'Add camera', 'Done');
+    if (!lastFile) return;
+    await this.shown('slate-file').last().click();
+    await this.fill({ 'Last file on the card': lastFile });
+    await this.tap('Done');
+  }
+
+  /** A deliberate touch: one near the last waits until it cannot be the second half of a double tap. */
+  async touchOn(control: Locator): Promise<void> {
+    await control.tap({ trial: true });
+    const { x, y, width, height } = (await control.boundingBox())!;
+    const [across, down] = [x + width / 2, y + height / 2];
+    const { at, ...last } = this.lastTouch;
+    if (Math.hypot(across - last.across, down - last.down) < 60)
+      await this.page.waitForTimeout(Math.max(at + 520 - Date.now(), 0));
+    await control.tap();
+    this.lastTouch = { across, down, at: Date.now() };
+  }
+
+  async touch(...names: string[]): Promise<void> {
+    for (const name of names) await this.touchOn(this.button(name));
+  }
+
+  async swipeByTouch(row: Locator): Promise<void> {
+    await this.page.waitForTimeout(Math.max(this.lastTouch.at + 520 - Date.now(), 0));
+    const box = (await row.boundingBox())!;
+    const devtools = await this.page.context().newCDPSession(this.page);
+    for (const [step, x] of [170, 150, 120, 80, 40, 10].entries()) {
+      const touchPoints = [{ x: box.x + x, y: box.y + box.height / 2 }];
+      await devtools.send('Input.dispatchTouchEvent', {
+        type: step ? 'touchMove' : 'touchStart',
+        touchPoints,
+      });
+    }
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await devtools.detach();
   }
 
   /** Taps the row's name, since its middle may be the rating's own button. */

@@ -25,13 +25,21 @@ export const RATING_OPTIONS: readonly Option<Rating>[] = RATINGS.map((value) => 
 
 interface ChoiceProps<T> {
   name: string;
+  /** Goes after each option's name, where a screen has the same options twice. */
+  suffix?: string;
   options: readonly Option<T>[];
   value: T;
   onChange: (value: T) => void;
 }
 
 /** A few options side by side. The chosen one is filled, and ticked or underlined. */
-export function Choice<T extends string>({ name, options, value, onChange }: ChoiceProps<T>): ReactElement {
+export function Choice<T extends string>({
+  name,
+  suffix,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<T>): ReactElement {
   const styles = useStyles();
   const stacked = useIsLargeText();
   return (
@@ -44,7 +52,7 @@ export function Choice<T extends string>({ name, options, value, onChange }: Cho
           <Tappable
             key={option.value}
             role="radio"
-            aria-label={option.name}
+            aria-label={suffix ? `${option.name}, ${suffix}` : option.name}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             style={[styles.option, !stacked && styles.share, chosen && styles.chosen]}

@@ -161,6 +161,8 @@ interface FormFieldProps<Name extends string> extends Omit<
   form: Form<Name>;
   name: NoInfer<Name>;
   kind?: FieldProps['kind'] | 'date';
+  /** An error that the form's schema cannot know of. */
+  fault?: string;
   onEdit?: () => void;
 }
 
@@ -168,6 +170,7 @@ export function FormField<Name extends string>({
   form,
   name,
   kind,
+  fault,
   onEdit,
   ...rest
 }: FormFieldProps<Name>): ReactElement {
@@ -176,7 +179,7 @@ export function FormField<Name extends string>({
   const props = {
     ...rest,
     value: field.value,
-    error: fieldState.error?.message,
+    error: fieldState.error?.message ?? fault,
     onChangeText: (text: string): void => {
       field.onChange(text);
       form.onEdit?.(name);

@@ -9,6 +9,7 @@ import { Choice, RATING_OPTIONS } from '@/components/choice';
 import { FormField, useAutosaveForm } from '@/components/form';
 import { useGroupMember } from '@/components/form-group';
 import { Row } from '@/components/row';
+import { useViewChange } from '@/components/stray-taps';
 import { sameCamera } from '@/domain/cards/counters';
 import { countOf, formatLabel, readLabel, stepFile } from '@/domain/cards/file-label';
 import { offerShifts, type Shift } from '@/domain/cards/repair';
@@ -110,6 +111,8 @@ export function ClipCards({
   const [last, setLast] = useState<{ clip: Clip; was: 'added' | 'removed' }>();
   // A take with no file keeps its one clip, whose fields must then open afresh.
   const [round, setRound] = useState(0);
+
+  useViewChange(String(round));
 
   const remove = (clip: Clip): void => {
     void steps.act(removeClip(take, clip.id));

@@ -8,6 +8,7 @@ import { FormField, useAutosaveForm } from '@/components/form';
 import { useFormGroup, useGroupMember, type FormGroup } from '@/components/form-group';
 import { Panel } from '@/components/panel';
 import { FlatButton, Row } from '@/components/row';
+import { useViewChange } from '@/components/stray-taps';
 import { formatLabel } from '@/domain/cards/file-label';
 import { cameraForm } from '@/domain/records/forms';
 import { nextFreeLetter, renameFault } from '@/domain/slate/cameras';
@@ -64,6 +65,7 @@ export function CamerasPanel({ slate, onClose }: SlatePanelProps): ReactElement 
   const group = useFormGroup();
   // The cards keep their order while a name is typed, although the readout sorts by name.
   const [cards, setCards] = useState(() => slate.state.lines.map(({ camera }, key) => ({ key, camera })));
+  useViewChange(String(cards.length));
   const letter = nextFreeLetter(slate);
   const add = (): void => {
     flushTyping();
