@@ -8,12 +8,10 @@ import { Message } from '@/components/message';
 import { goBack, slateLink, useRouteId } from '@/components/navigation';
 import { FlatButton, Row } from '@/components/row';
 import { Screen } from '@/components/screen';
-import { compareDays } from '@/domain/records/order';
 import type { Day } from '@/domain/records/schemas';
 import { counted, dayDetail, dayName } from '@/domain/records/wording';
 import { useLibrary } from '@/store/hooks';
 import { daysOf } from '@/store/library';
-import { takeCount } from '@/store/summaries';
 
 import { ExportPanel } from '../export/export-panel';
 import { EditProjectPanel } from '../projects/project-form';
@@ -30,7 +28,7 @@ export function ProjectScreen(): ReactElement {
   const project = library.projects.find(({ id }) => id === projectId);
   if (!project) return <MissingScreen what="project" />;
 
-  const days = daysOf(library.days, projectId).sort(compareDays);
+  const days = daysOf(library.days, projectId);
   const onClose = (): void => setPanel(undefined);
   const renderPanel = (open: OpenPanel): ReactElement => {
     if (open === 'new-day') return <NewDayPanel project={project} onClose={onClose} />;
@@ -65,7 +63,7 @@ export function ProjectScreen(): ReactElement {
             testID="day-row"
             title={dayName(day)}
             detail={dayDetail(day)}
-            value={counted(takeCount(library.stats, [day]), 'take')}
+            value={counted(day.figures.takeCount, 'take')}
             end={<UnsavedBadge id={day.id} />}
             {...slateLink(day.id)}
             beside={

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { WordKey } from '@/components/key';
 import { MessageScreen } from '@/components/message';
+import { Waiting } from '@/components/waiting';
 import type { Launch } from '@/store/launch';
 
 export function LaunchTrouble({
@@ -11,6 +12,15 @@ export function LaunchTrouble({
   launch: Exclude<Launch, { status: 'opening' | 'ready' }>;
 }): ReactElement {
   switch (launch.status) {
+    case 'upgrading':
+      return (
+        <MessageScreen
+          icon="update"
+          title="Updating the log"
+          detail={`${Math.round(launch.done * 100)}% done`}>
+          <Waiting name="Updating the log" />
+        </MessageScreen>
+      );
     case 'other-tab':
       return (
         <MessageScreen
