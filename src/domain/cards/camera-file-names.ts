@@ -1,7 +1,8 @@
 // "Last file on the card": works out a camera's next file from one name or from a whole list.
+import { groupBy } from '../records/change';
 import type { FileCount } from '../records/schemas';
-import { endOfRun, groupBy, listingLines, sortIntoClips, type Run } from './card-listing';
-import { fileKey, stepFile } from './file-label';
+import { endOfRun, listingLines, sortIntoClips, type Run } from './card-listing';
+import { fileKey, formatLabel, stepFile } from './file-label';
 import { lastSegment, withoutLeadIn } from './listing-rows';
 import { indentOf, listFiles } from './listing-text';
 import { readFileName } from './naming-schemes';
@@ -50,4 +51,21 @@ export function readCardFile(typed: string, current?: FileCount): CardReading {
   }
   const listing = sortIntoClips(files);
   return 'refusal' in listing ? listing : afterNewest(listing.runs, current);
+}
+
+/**
+ * A take's file as typed or pasted. A name with the prefix of `known`, in any letter case, gives that
+ * file's label, and is kept as the full name if it says more. Any other text is the label as it stands.
+ */
+export function readTypedFile(
+  typed: string,
+  known: FileCount | undefined,
+): { label: string; fullName?: string } {
+  const name = lastSegment(typed);
+  const reading = readFileName(name);
+  if (!known || 'refusal' in reading || fileKey(reading.count.prefix) !== fileKey(known.prefix)) {
+    return { label: typed };
+  }
+  const label = formatLabel({ ...reading.count, prefix: known.prefix });
+  return fileKey(name) === fileKey(label) || reading.role !== 'clip' ? { label } : { label, fullName: name };
 }

@@ -1,4 +1,5 @@
 // Sorts a card's files into clips. Many files make one clip, and a list may hold several cards.
+import { groupBy } from '../records/change';
 import { compareText } from '../records/order';
 import type { FileCount } from '../records/schemas';
 import { splitName, type FileKind } from './file-kinds';
@@ -75,17 +76,6 @@ function counterKey(prefix: string): string {
   return SHARED_COUNTERS.find((family) => family.test(key))?.source ?? key;
 }
 
-export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
 /** The folders above the card's own layout. A folder named after the clip is part of that layout. */
 function volumeOf({ folders, name }: ListedFile): string {
   const end = folders.findLastIndex(
@@ -103,7 +93,7 @@ function compareMainFirst(a: Candidate, b: Candidate): number {
 }
 
 function clipsOf(files: readonly Candidate[]): CardClip[] {
-  return [...groupBy(files, ({ count }) => count.number).values()]
+  return [...groupBy(files, ({ count }) => String(count.number)).values()]
     .flatMap((same) => {
       const [main] = same.sort(compareMainFirst);
       const time = same.find((file) => file.time !== undefined)?.time;

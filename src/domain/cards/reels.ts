@@ -17,11 +17,6 @@ export function hasReel(prefix: string): boolean {
   return CINEMA_PREFIX.test(prefix);
 }
 
-/** The reel as crews say it, such as A003, or undefined when the name has none. */
-export function reelName(prefix: string): string | undefined {
-  return hasReel(prefix) ? prefix.replace(/_?[A-Z]$/i, '') : undefined;
-}
-
 /**
  * Where a camera goes once its number has outgrown its digits. Canon and ARRI follow C999 with D001.
  * A stills camera follows 9999 with 0001, and Panasonic's also raises the folder in its prefix.

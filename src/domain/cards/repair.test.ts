@@ -1,69 +1,113 @@
 import { Device } from '@testing/device';
 
-import { applyShift, offerShifts, revertShift } from './repair';
-import { nudgeFile, startCard } from '../slate/slate';
+import { addCamera, newCard, setCounter, stepFiles } from '@/commands/cameras';
+import { shiftFiles } from '@/commands/cards';
+import { deleteTake, editClip } from '@/commands/takes';
 
-const COUNT = { prefix: 'C', number: 7, padding: 3 };
+import { countOf } from './file-label';
+import { offerShifts, offerShiftsFromSameFile } from './repair';
 
-function correct(phone, take, number) {
-  phone.edit(take, { fileLabel: `C${String(number).padStart(3, '0')}` });
-  return offerShifts(phone.slate, take, { ...COUNT, number });
+const COUNT = { prefix: 'C', number: 42, padding: 3 };
+
+async function shoot(takes, count = COUNT) {
+  const phone = await Device.shooting(count);
+  return [phone, ...Array.from({ length: takes }, () => phone.log())];
 }
 
-test('shifts the later takes and the counter, leaves other cameras alone, and can be taken back', async () => {
-  const phone = await Device.shooting(COUNT);
-  phone.log();
+function correct(phone, { clips: [clip] }, fileLabel) {
+  phone.do(editClip(clip, { fileLabel }));
+  return offerShifts(phone.slate, clip, countOf(phone.slate.clip(clip.id)));
+}
+
+const shown = (phone) => `${phone.labels.join(', ')}; next ${phone.nextLabel}`;
+
+test('shifts the later takes and the counter, leaves other cameras alone, and is one Undo', async () => {
+  const [phone] = await shoot(1);
+  phone.do(addCamera);
   const wrong = phone.log();
-  await phone.switchTo('B');
   phone.log();
-  await phone.switchTo('A');
-  phone.log();
-  const [shift] = correct(phone, wrong, 10);
-  const before = phone.slate;
-  phone.act((slate, now) => applyShift(slate, shift, now));
-  expect([...phone.labels, phone.nextLabel]).toEqual(['C007', 'C010', 'C0001', 'C011', 'C012']);
-  phone.act((slate, now) => revertShift(slate, before, wrong, shift, now));
-  expect([...phone.labels, phone.nextLabel]).toEqual(['C007', 'C008', 'C0001', 'C009', 'C010']);
+  const offers = correct(phone, wrong, 'C045');
+  expect(offers).toHaveLength(1);
+  await phone.do(shiftFiles(offers[0]));
+  expect(shown(phone)).toBe('C042, C045 C0001, C046 C0002; next C047 C0003');
+  phone.undo();
+  expect(shown(phone)).toBe('C042, C045 C0001, C044 C0002; next C045 C0003');
 });
 
 test('stops at a card change, even when the names do not show it', async () => {
-  const phone = await Device.shooting(COUNT);
-  const wrong = phone.log();
+  const [phone, wrong] = await shoot(2);
+  phone.do(newCard('A', { ...COUNT, number: 44 }));
   phone.log();
-  phone.act((slate, now) => startCard(slate, { ...COUNT, number: 1 }, now));
-  phone.log();
-  const [shift] = correct(phone, wrong, 8);
-  phone.act((slate, now) => applyShift(slate, shift, now));
-  expect([...phone.labels, phone.nextLabel]).toEqual(['C008', 'C009', 'C001', 'C002']);
+  await phone.do(shiftFiles(correct(phone, wrong, 'C043')[0]));
+  expect(shown(phone)).toBe('C043, C044, C044; next C045');
 });
 
-test('also offers to stop where the counter was already put right', async () => {
-  const phone = await Device.shooting(COUNT);
-  const wrong = phone.log();
-  phone.log();
-  phone.act((slate, now) => nudgeFile(slate, 1, now));
-  phone.log();
-  const [, shorter] = correct(phone, wrong, 8);
-  phone.act((slate, now) => applyShift(slate, shorter, now));
-  expect([...phone.labels, phone.nextLabel]).toEqual(['C008', 'C009', 'C010', 'C011']);
+test('offers only the shift that stops where the counter was put right', async () => {
+  const [phone, , second] = await shoot(6);
+  phone.do(setCounter('A', { number: 49 }));
+  const offers = correct(phone, second, 'C044');
+  expect(offers).toHaveLength(1);
+  await phone.do(shiftFiles(offers[0]));
+  expect(shown(phone)).toBe('C042, C044, C045, C046, C047, C048; next C049');
 });
 
-test('repairing an old day does not pull a later day back to it', async () => {
-  const phone = await Device.shooting(COUNT);
-  const wrong = phone.log();
-  await phone.book.openDay(phone.addDay().id);
-  phone.act((slate, now) => startCard(slate, { ...COUNT, number: 500 }, now));
-  await phone.book.openDay(wrong.dayId);
-  const [shift] = correct(phone, wrong, 8);
-  phone.act((slate, now) => applyShift(slate, shift, now));
-  await phone.book.openDay(phone.addDay().id);
-  expect(phone.nextLabel).toBe('C500');
+test('a shift back stops where the count went back', async () => {
+  const [phone, , second] = await shoot(3);
+  phone.do(stepFiles(-1));
+  phone.log();
+  await phone.do(shiftFiles(correct(phone, second, 'C042')[0]));
+  expect(shown(phone)).toBe('C042, C042, C043, C044; next C045');
+});
+
+test('the gap of a deleted take is no sign that the count was put right', async () => {
+  const [phone, first, , third] = await shoot(4);
+  phone.do(deleteTake(third));
+  const offers = correct(phone, first, 'C043');
+  expect(offers.map(({ moves }) => moves.map(({ to }) => to.number))).toEqual([[44, 46, 47], [44]]);
+});
+
+test('goes on through later days on the same card', async () => {
+  const [phone, wrong] = await shoot(2);
+  const second = phone.addDay();
+  await phone.open(second);
+  phone.log();
+  await phone.open({ id: wrong.dayId });
+  await phone.do(shiftFiles(correct(phone, wrong, 'C043')[0]));
+  expect(shown(phone)).toBe('C043, C044; next C045');
+  await phone.open(second);
+  expect(shown(phone)).toBe('C045; next C046');
+});
+
+test.each([
+  ['a001c044', null],
+  ['A001C044_250304_R1AB.mxf', 'A001C044_250304_R1AB.mxf'],
+  ['/Volumes/A001/a001c044_250304_r1ab.MXF', 'a001c044_250304_r1ab.MXF'],
+])('%s gives the offer', async (typed, fullName) => {
+  const [phone, wrong] = await shoot(2, { ...COUNT, prefix: 'A001C' });
+  await phone.do(shiftFiles(correct(phone, wrong, typed)[0]));
+  expect(shown(phone)).toBe('A001C044, A001C045; next A001C046');
+  expect(phone.take(wrong).clips[0].fullName).toBe(fullName);
+});
+
+test.each([
+  ['C044', 'C042, C044, C045, C046; next C047'],
+  ['C045', 'C042, C045, C046, C047; next C048'],
+  ['C042', 'C042, C042, C043, C044; next C045'],
+])('after a correction to %s and a restart, the same-file mark still has the offer', async (label, after) => {
+  const [phone, , wrong] = await shoot(4);
+  correct(phone, wrong, label);
+  await phone.restart();
+  const offers = () =>
+    phone.slate.takes.flatMap(({ clips: [clip] }) => offerShiftsFromSameFile(phone.slate, clip));
+  const [one, other, ...rest] = offers();
+  expect([other, rest]).toEqual([one, []]);
+  await phone.do(shiftFiles(one));
+  expect([shown(phone), offers()]).toEqual([after, []]);
 });
 
 test('offers nothing for a new prefix, the same number, or a shift out of range', async () => {
-  const phone = await Device.shooting(COUNT);
-  const take = phone.log();
+  const [phone, take] = await shoot(1);
   for (const edit of [{ prefix: 'D', number: 9 }, {}, { number: 999_999_999 }]) {
-    expect(offerShifts(phone.slate, take, { ...COUNT, ...edit })).toEqual([]);
+    expect(offerShifts(phone.slate, take.clips[0], { ...COUNT, ...edit })).toEqual([]);
   }
 });

@@ -1,57 +1,115 @@
-import type { Change } from '../records/change';
+// A wrong count makes every later label on the card wrong by the same amount. A shift puts them right
+// together. The Take Editor and Check card both work theirs out, show it and apply it from here.
+import { byId, type Change } from '../records/change';
 import { LIMITS } from '../records/fields';
-import type { Clip, Counter, FileCount } from '../records/schemas';
-import { onCamera, stepOnCard } from '../slate/logging';
+import { compareDays, oldestFirst } from '../records/order';
+import type { Clip, Day, FileCount } from '../records/schemas';
+import { cardFileOf, stepOnCard } from '../slate/logging';
 import type { Slate } from '../slate/slate';
 import { relabelled } from '../slate/take-edits';
-import { cardKey, ownCounter, withCounter } from './counters';
-import { countOf, formatLabel, stepFile } from './file-label';
+import { cardLog, removedNumbers, type CardLog, type Entry } from './card-log';
+import { withCounter, type CardFile } from './counters';
+import { clipFile, fileKey, formatLabel } from './file-label';
 
-export interface ShiftedClip {
-  clip: Clip;
-  from: FileCount;
+/** A clip or a day's counter, and the file that it gets. */
+export type Move = Entry & { to: CardFile };
+
+export interface Shift {
+  camera: string;
+  /** Oldest first. */
+  moves: readonly Move[];
 }
 
-/** The same correction, carried on to the clips and the counter that came after it. */
-export interface Shift {
-  by: number;
-  /** Oldest first. */
-  later: readonly ShiftedClip[];
-  counter?: Counter;
+/** A clip or a counter, at some number. */
+export interface Numbered {
+  clip?: Clip;
+  number: number;
 }
 
 /**
- * What can follow from correcting `original`'s file number to `corrected`. The first shift runs to
- * the end of the card. A second stops where the count already jumps by the same amount, as it
- * does when the counter was put right before the takes were.
+ * How many of the entries after the file `previous` a shift reaches before the count was put right.
+ * That is where the count already jumps as far the same way: over a gap, or back onto a used number.
  */
-export function offerShifts(slate: Slate, original: Clip, corrected: FileCount | undefined): Shift[] {
-  const was = countOf(original);
-  if (!was || !corrected || corrected.prefix !== was.prefix || corrected.padding !== was.padding) return [];
-  const by = corrected.number - was.number;
-  const card = cardKey(original);
-
-  const newer = slate.takes.flatMap(({ clips }) => clips).filter(({ place }) => place > original.place);
-  const later = newer.reverse().flatMap((clip) => {
-    const from = countOf(clip);
-    return from?.prefix === was.prefix && cardKey(clip) === card ? [{ clip, from }] : [];
+export function reachOfShift(previous: number, later: readonly Numbered[], by: number): number {
+  let expected = previous + 1;
+  const end = later.findIndex(({ clip, number }) => {
+    const jump = number - expected;
+    expected = clip ? number + 1 : number;
+    return by > 0 ? jump >= by : jump <= by;
   });
-  const own = ownCounter(slate.day, original.camera);
-  const counter = own?.prefix === was.prefix && cardKey(onCamera(own.camera, own)) === card ? own : undefined;
-
-  const numbers = [...later.map(({ from }) => from.number), ...(counter ? [counter.number] : [])];
-  if (by === 0 || numbers.length === 0) return [];
-  if (numbers.some((number) => number + by < 0 || number + by > LIMITS.number)) return [];
-
-  const jump = numbers.findIndex((number, index) => number === (numbers[index - 1] ?? was.number) + 1 + by);
-  return [{ by, later, counter }, ...(jump > 0 ? [{ by, later: later.slice(0, jump) }] : [])];
+  return end < 0 ? later.length : end;
 }
 
-export function shiftChange(slate: Slate, { by, later, counter }: Shift): Change {
-  return {
-    clips: later.map(({ clip, from }) =>
-      relabelled(slate.clip(clip.id) ?? clip, formatLabel(stepFile(from, by))),
-    ),
-    days: counter && [withCounter(slate.day, counter.camera, stepOnCard(counter, by))],
-  };
+function entriesAfter(slate: Slate, { entries }: CardLog, clip: Clip): Entry[] {
+  const day = slate.days.find(({ id }) => id === clip.dayId) ?? slate.day;
+  return entries.filter((entry) => {
+    if (entry.day.id !== day.id) return compareDays(entry.day, day) > 0;
+    return entry.clip ? entry.clip.id !== clip.id && oldestFirst(entry.clip, clip) > 0 : entry.checked;
+  });
+}
+
+function shiftsOf(
+  slate: Slate,
+  log: CardLog,
+  later: readonly Entry[],
+  previous: number,
+  by: number,
+): Shift[] {
+  if (by === 0) return [];
+  const numbered = later.map(({ clip, file }) => ({ clip, number: file.number }));
+  const reach = reachOfShift(previous, numbered, by);
+  // A deleted take leaves a gap that looks like a correction, so there the longer shift is offered too.
+  const stop = numbered[reach];
+  const unsure = stop && by > 0 && removedNumbers(slate, log).has(stop.number - 1);
+  const inRange = ({ file }: Entry): boolean => file.number + by >= 0 && file.number + by <= LIMITS.number;
+  return (unsure ? [later, later.slice(0, reach)] : [later.slice(0, reach)])
+    .filter((moving) => moving.length > 0 && moving.every(inRange))
+    .map((moving) => ({
+      camera: log.camera,
+      moves: moving.map((entry) => ({ ...entry, to: stepOnCard(entry.file, by) })),
+    }));
+}
+
+/** What can follow from correcting `original`'s file to `corrected`, on this day and on later ones. */
+export function offerShifts(slate: Slate, original: Clip, corrected: FileCount | undefined): Shift[] {
+  const was = cardFileOf(original);
+  if (!was || !corrected || fileKey(corrected.prefix) !== fileKey(was.prefix)) return [];
+  if (corrected.padding !== was.padding) return [];
+  const log = cardLog(slate, original.camera, was);
+  return shiftsOf(slate, log, entriesAfter(slate, log, original), was.number, corrected.number - was.number);
+}
+
+/**
+ * The same offer, for as long as two takes share `clip`'s file. The take whose label was corrected
+ * last is taken to be right, or else the earlier one, and the takes after it count on from there.
+ */
+export function offerShiftsFromSameFile(slate: Slate, clip: Clip): Shift[] {
+  const users = [...slate.index.usersOf(clip)].sort(oldestFirst);
+  const right = users.reduce(
+    (a, b) => ((b.editedAt.fileLabel ?? '') > (a.editedAt.fileLabel ?? '') ? b : a),
+    users[0] ?? clip,
+  );
+  const file = cardFileOf(right);
+  if (users.length < 2 || !file) return [];
+  const log = cardLog(slate, right.camera, file);
+  const later = entriesAfter(slate, log, right);
+  const was = (later[0]?.file.number ?? file.number + 1) - 1;
+  return shiftsOf(slate, log, later, was, file.number - was);
+}
+
+/** Several shifts of one day's counters, or of several cameras, make one change. */
+export function shiftChange(
+  slate: Slate,
+  ...shifts: readonly Shift[]
+): Required<Pick<Change, 'clips' | 'days'>> {
+  const held = byId(slate.days);
+  const days = new Map<string, Day>();
+  const clips: Clip[] = [];
+  for (const { camera, moves } of shifts) {
+    for (const { clip, day, to } of moves) {
+      if (clip) clips.push({ ...relabelled(slate.clip(clip.id) ?? clip, formatLabel(to)), ...clipFile(to) });
+      else days.set(day.id, withCounter(days.get(day.id) ?? held.get(day.id) ?? day, camera, to));
+    }
+  }
+  return { clips, days: [...days.values()] };
 }

@@ -1,4 +1,5 @@
 // Corrections to a take after it was logged.
+import { readTypedFile } from '../cards/camera-file-names';
 import { cardKey, sameCamera, type CardFile } from '../cards/counters';
 import { countOf, NO_FILE, readLabel, stepNumber } from '../cards/file-label';
 import { edited, type Change } from '../records/change';
@@ -29,7 +30,9 @@ export function relabelled(clip: Clip, label: string, original: Clip = clip): Cl
 
 /** `original` is the clip as its editor opened. A clip that goes to another camera goes to that camera's card. */
 export function editedClip(slate: Slate, clip: Clip, { fileLabel, ...edit }: ClipEdit, original: Clip): Clip {
-  const next = relabelled(edited(clip, edit), fileLabel ?? clip.fileLabel, original);
+  const typed = fileLabel === undefined ? undefined : readTypedFile(fileLabel, countOf(original));
+  const labelled = relabelled(edited(clip, edit), typed?.label ?? clip.fileLabel, original);
+  const next = typed?.fullName ? { ...labelled, fullName: typed.fullName } : labelled;
   if (next.camera === clip.camera) return next;
   const card = sameCamera(next.camera, original.camera) ? undefined : lineOf(slate, next.camera)?.file.card;
   return { ...next, card: card ?? original.card };

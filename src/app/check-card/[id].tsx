@@ -1,0 +1,1 @@
+export { CheckCardScreen as default } from '@/screens/check-card/check-card-screen';
