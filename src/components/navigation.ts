@@ -23,6 +23,10 @@ export function dayRoute(dayId: string): Href {
   return `/day/${toSegment(dayId)}`;
 }
 
+export function checkCardRoute(dayId: string): Href {
+  return `/check-card/${toSegment(dayId)}`;
+}
+
 /** Props for a row that opens a day. Its takes load while the finger is still down. */
 export function slateLink(dayId: string): { onPressIn: () => void; onPress: () => void } {
   // The slate asks again, and shows a failure.

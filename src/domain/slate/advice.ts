@@ -1,5 +1,6 @@
 import { cardKey, ownCounter } from '../cards/counters';
 import { formatLabel, outgrowsDigits, stepNumber } from '../cards/file-label';
+import { rollOver } from '../cards/reels';
 import { compareDays } from '../records/order';
 import type { FileCount } from '../records/schemas';
 import { counted, dayName, setupName } from '../records/wording';
@@ -67,7 +68,7 @@ export function fileWarnings(slate: Slate, line: Line): Warning[] {
   }
   if (outgrowsDigits(file)) {
     const text = `${subject} has outgrown ${counted(file.padding, 'digit')}. Check the camera.`;
-    warnings.push({ camera, flag: 'Overflow', text });
+    warnings.push({ camera, flag: 'Overflow', text, remedy: rollOver(file) });
   }
   if (!file.checked) {
     warnings.push({ camera, flag: 'Unchecked', text: `Check that camera ${camera}’s next file is ${label}` });

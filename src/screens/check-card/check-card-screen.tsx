@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyCheck } from '@/commands/cards';
-import { perform } from '@/commands/command';
+import { actWithUndo } from '@/components/actions';
 import { Card } from '@/components/card';
 import { WordKey } from '@/components/key';
 import { dayRoute, goBack, useRouteId } from '@/components/navigation';
@@ -75,9 +75,11 @@ function CheckCard({ slate }: { slate: Slate }): ReactElement {
   const apply = async (): Promise<void> => {
     if (!listing || !check || appliedTo) return;
     setAppliedTo(slate);
-    const done = await perform(logbook(), dayId, applyCheck(listing, choices));
+    const { version } = logbook().state;
+    await actWithUndo(dayId, applyCheck(listing, choices), applied(check));
+    if (logbook().state.version === version)
+      showToast({ message: applied(check), detail: 'Nothing has changed.' });
     leave();
-    showToast({ message: applied(check), detail: done ? undefined : 'Nothing needed changing.' });
   };
   const propsOf = (card: CardCheck): CardProps => ({
     card,

@@ -31,8 +31,15 @@ function MoveLine({ move, dayId }: { move: Move; dayId: string }): ReactElement 
   );
 }
 
+interface ShiftPreviewProps {
+  moves: readonly Move[];
+  dayId: string;
+  /** It follows a row with no rule between them. */
+  underRow?: boolean;
+}
+
 /** Each label that a shift changes, from what to what. A long shift shows its first takes and its last. */
-export function ShiftPreview({ moves, dayId }: { moves: readonly Move[]; dayId: string }): ReactElement {
+export function ShiftPreview({ moves, dayId, underRow }: ShiftPreviewProps): ReactElement {
   const clips = moves.filter(({ clip }) => clip);
   const hidden = clips.length > CLIPS_SHOWN + 1 ? clips.length - CLIPS_SHOWN : 0;
   const [head, tail] = hidden > 0 ? [clips.slice(0, CLIPS_SHOWN - 1), clips.slice(-1)] : [clips, []];
@@ -40,7 +47,7 @@ export function ShiftPreview({ moves, dayId }: { moves: readonly Move[]; dayId: 
     <MoveLine key={move.clip?.id ?? move.day.id} move={move} dayId={dayId} />
   );
   return (
-    <View role="list" testID="shift-preview" style={styles.list}>
+    <View role="list" testID="shift-preview" style={[styles.list, underRow && styles.close]}>
       {head.map(line)}
       {hidden > 0 && (
         <View role="listitem">
@@ -56,6 +63,7 @@ export function ShiftPreview({ moves, dayId }: { moves: readonly Move[]; dayId: 
 
 const styles = StyleSheet.create({
   list: { gap: space.s, padding: space.l },
+  close: { paddingTop: 0 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

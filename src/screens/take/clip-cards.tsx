@@ -10,9 +10,10 @@ import { FormField, useAutosaveForm } from '@/components/form';
 import { useGroupMember } from '@/components/form-group';
 import { Row } from '@/components/row';
 import { useViewChange } from '@/components/stray-taps';
+import { readTypedFile } from '@/domain/cards/camera-file-names';
 import { sameCamera } from '@/domain/cards/counters';
 import { countOf, formatLabel, readLabel, stepFile } from '@/domain/cards/file-label';
-import { offerShifts, type Shift } from '@/domain/cards/repair';
+import { offerShifts, offerShiftsFromSameFile, type Shift } from '@/domain/cards/repair';
 import { clipForm } from '@/domain/records/forms';
 import type { Clip } from '@/domain/records/schemas';
 import { lineOf, type Slate } from '@/domain/slate/slate';
@@ -24,10 +25,11 @@ import { ShiftOffer, shiftSubject } from './shift-offer';
 
 const LONG_LABEL = 14;
 
-function shiftRows({ conclude }: Editing, shifts: readonly Shift[]): ReactElement[] {
+function shiftRows({ conclude, take }: Editing, shifts: readonly Shift[]): ReactElement[] {
   return shifts.map((shift) => (
     <ShiftOffer
-      key={`${shift.later.length} ${Boolean(shift.counter)}`}
+      key={shift.moves.length}
+      dayId={take.dayId}
       shift={shift}
       onPress={() => conclude(shiftFiles(shift), `Shifted ${shiftSubject(shift)}`)}
     />
@@ -40,6 +42,15 @@ function shiftsForAdded(slate: Slate, clip: Clip): Shift[] {
   const next = lineOf(slate, clip.camera)?.file;
   const clashes = slate.index.sharesFile(clip) || (next && formatLabel(next) === clip.fileLabel);
   return count && clashes ? offerShifts(slate, { ...clip, fileNumber: count.number - 1 }, count) : [];
+}
+
+/** The shifts that follow from a typed label. Until one is typed, those of a file that two takes share. */
+function shiftsForTyped(slate: Slate, original: Clip, typed: string): Shift[] {
+  const known = countOf(original);
+  const { label } = readTypedFile(typed, known);
+  return label === original.fileLabel
+    ? offerShiftsFromSameFile(slate, original)
+    : offerShifts(slate, original, countOf(readLabel(label, known)));
 }
 
 interface ClipCardProps {
@@ -57,8 +68,7 @@ function ClipCard({ editing, clip, isAdded, onRemove }: ClipCardProps): ReactEle
   useGroupMember(group, form.finish);
 
   const typed = useWatch({ control: form.control, name: 'fileLabel' }).trim();
-  const corrected = countOf(readLabel(typed, countOf(original)));
-  const corrections = clip.camera === original.camera ? offerShifts(slate, original, corrected) : [];
+  const corrections = clip.camera === original.camera ? shiftsForTyped(slate, original, typed) : [];
   const several = take.clips.length > 1;
   const title = clip.camera ? `Camera ${clip.camera}` : 'No camera';
   return (

@@ -9,6 +9,7 @@ import { FormField, useAutosaveForm } from '@/components/form';
 import { Panel } from '@/components/panel';
 import { Chevron, Row } from '@/components/row';
 import { readCardFile, type CardReading } from '@/domain/cards/camera-file-names';
+import { shownListing } from '@/domain/cards/card-listing';
 import { FIRST_FILE, formatLabel, stepFile } from '@/domain/cards/file-label';
 import { looksCutShort } from '@/domain/cards/whole-name';
 import { counterForm } from '@/domain/records/forms';
@@ -18,14 +19,11 @@ import { lineOf } from '@/domain/slate/slate';
 import { flushTyping, saveOnCommit } from '@/store/typing';
 
 import type { SlatePanelProps } from '../open-panel';
+import { CheckCardRow } from './check-card-row';
 import { CounterPreview } from './counter-preview';
 
 function asTexts({ prefix, number, padding }: FileCount): Record<keyof FileCount, string> {
   return { prefix, number: String(number), padding: String(padding) };
-}
-
-function readTyped(name: string): CardReading | undefined {
-  return name.trim() === '' ? undefined : readCardFile(name);
 }
 
 const CUT_SHORT = 'That looks like part of a name. Type all of it, with its ending, such as .MP4.';
@@ -39,9 +37,9 @@ export function CounterPanel({ slate, camera, onClose }: SlatePanelProps & { cam
   const form = useAutosaveForm(counterForm, asTexts(live), saveCounter, steps);
   const count = counterForm.safeParse(useWatch({ control: form.control })).data ?? stepFile(live, 0);
   const [lastFile, setLastFile] = useState('');
+  const [reading, setReading] = useState<CardReading>();
   const [choosingRestart, setChoosingRestart] = useState(false);
   const lastFileOwner = useRef(null);
-  const reading = readTyped(lastFile);
 
   const faultIn = (name: string, typed: CardReading | undefined): string | undefined => {
     if (!typed || 'refusal' in typed) return typed?.refusal;
@@ -49,10 +47,11 @@ export function CounterPanel({ slate, camera, onClose }: SlatePanelProps & { cam
   };
   // Half of a name reads as some other counter, so only the preview follows the typing.
   const typeLastFile = (name: string): void => {
-    const typed = readTyped(name);
+    const typed = name.trim() === '' ? undefined : readCardFile(name, known);
     const next = typed && 'next' in typed && !faultIn(name, typed) ? typed.next : undefined;
     saveOnCommit(lastFileOwner, () => next && saveCounter(next));
-    setLastFile(name);
+    setLastFile(shownListing(name));
+    setReading(typed);
     form.show(asTexts(next ?? live));
   };
   const finish = (leave: () => void): void => {
@@ -67,7 +66,11 @@ export function CounterPanel({ slate, camera, onClose }: SlatePanelProps & { cam
     });
   const reel = nextReel(count);
   const restart = { ...count, number: 1 };
-  const field = { form, onEdit: () => setLastFile('') };
+  const forgetLastFile = (): void => {
+    setLastFile('');
+    setReading(undefined);
+  };
+  const field = { form, onEdit: forgetLastFile };
 
   return (
     <Panel title={`File counter, camera ${camera}`} recordId={day.id} onClose={() => finish(onClose)}>
@@ -79,8 +82,8 @@ export function CounterPanel({ slate, camera, onClose }: SlatePanelProps & { cam
         <Field
           stacked
           label="Last file on the card"
-          kind="file"
-          placeholder="Type or paste"
+          kind="names"
+          placeholder="Type a name, or paste a list"
           value={lastFile}
           error={reading && 'refusal' in reading ? reading.refusal : undefined}
           onChangeText={typeLastFile}
@@ -98,12 +101,22 @@ export function CounterPanel({ slate, camera, onClose }: SlatePanelProps & { cam
             onPress={() => setChoosingRestart(!choosingRestart)}
           />
         )}
+        {reel && count.number !== reel.number && (
+          <Row
+            title="Keep the clip number"
+            detail="On a new card"
+            icon="sd"
+            file={formatLabel({ ...reel, number: count.number })}
+            onPress={() => start({ ...reel, number: count.number })}
+          />
+        )}
         {!reel && choosingRestart && (
           <Row title="Restart at 1" file={formatLabel(restart)} onPress={() => start(restart)} />
         )}
         {!reel && choosingRestart && (
           <Row title="Keep counting" file={formatLabel(count)} onPress={() => start(count)} />
         )}
+        <CheckCardRow dayId={day.id} finish={finish} onClose={onClose} />
       </Card>
       <Card>
         <FormField {...field} name="prefix" label="Prefix" kind="file" />

@@ -8,6 +8,7 @@ import { counted, dayName, RATING_NAMES } from '@/domain/records/wording';
 import { groupRemoved, totalsOf } from '@/domain/slate/takes';
 
 import type { OnOpen, SlatePanelProps } from '../open-panel';
+import { CheckCardRow } from './check-card-row';
 
 export function DayMenu({ slate, onClose, onOpen }: SlatePanelProps & { onOpen: OnOpen }): ReactElement {
   const { day, state, takes, logs } = slate;
@@ -40,6 +41,7 @@ export function DayMenu({ slate, onClose, onOpen }: SlatePanelProps & { onOpen: 
           value={state.lines.map(({ camera }) => camera).join(', ')}
           onPress={() => onOpen({ name: 'cameras' })}
         />
+        <CheckCardRow dayId={day.id} onClose={onClose} />
         <Row
           title="Removed"
           icon="restore"
