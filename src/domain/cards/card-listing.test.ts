@@ -32,6 +32,7 @@ test.each([
   ['on one line', 'MVI_0001 MVI_0002', [['MVI_0001', 'MVI_0002']]],
   ['with sizes', 'C0001 2.1 GB\nC0002 900 MB', [['C0001', 'C0002']]],
   ['with spaces', 'My Film 001\nMy Film 002', [['My Film 001', 'My Film 002']]],
+  ['beside a look', 'A001C001_250304_R1AB\tNight.cube', [['A001C001']]],
   ['alone', 'C0001', [['C0001']]],
 ])('reads names with no extension %s', (_, text, expected) => {
   expect(labels(readListing(text))).toEqual(expected);
@@ -68,6 +69,19 @@ test.each([
   ['C0001.MP4,copied 2025-03-04 23:00', undefined],
 ])('the time of %s is %s', (line, time) => {
   expect(clock(readListing(line).runs[0].clips[0])).toBe(time);
+});
+
+test.each([
+  ['[10:31, 04/03/2025] Sam: C0001.MP4', 'C0001.MP4'],
+  ['2025-03-04 18:30:01 INFO Copied file C0001.MP4 to /Volumes/RAID/C0001.MP4', 'C0001.MP4'],
+  ['Card A001 - C0001.MP4', 'C0001.MP4'],
+  ['"Scene 1, take 001.mov",12', 'Scene 1, take 001.mov'],
+  ['/Volumes/CARD/My\\ Film\\ 002.mov', 'My Film 002.mov'],
+  ['file:///Volumes/CARD/My%20Film%20001.mov', 'My Film 001.mov'],
+  ['A001C001_250304AB_CANON_P.MXF A001C001_250304AB_CANON_01.MXF', 'A001C001_250304AB_CANON_01.MXF'],
+  ['A001C001_250304AB.mp4 A001C001_250304AB.mxf', 'A001C001_250304AB.mxf'],
+])('the full name in %s is %s', (line, fullName) => {
+  expect(readListing(line).runs).toMatchObject([{ clips: [{ fullName }] }]);
 });
 
 test('a folder gives each clip the time of its file', () => {

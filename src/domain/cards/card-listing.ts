@@ -51,7 +51,7 @@ interface Candidate extends CardClip {
 
 const HIDDEN_FOLDER =
   /^(?:\.(?:Trash|Spotlight|Temporary)|\$RECYCLE|_*TRASH$|FALSE ?TAKES?$|UNDO$|__MACOSX)/i;
-const COMPANION_FOLDER = /^(?:sub|prox(?:y|ies)|thmbnl|thumbnails?|thm|icon)$/i;
+const COMPANION_FOLDER = /^(?:sub|prox(?:y|ies)|transcodes?|thmbnl|thumbnails?|thm|icon)$/i;
 const CARD_FOLDER =
   /^(?:private|m4root|xdroot|avchd|bdmv|stream|bpav|clpr|contents|clips?\d*|dcim|video|audio|multi|discrete|stereo|folder\d\d|\d{3}\w{5}|.*\.(?:rdm|rdc|take))$/i;
 const MAIN_FILE_FIRST: readonly (FileKind | undefined)[] = [
@@ -87,6 +87,7 @@ function volumeOf({ folders, name }: ListedFile): string {
 function compareMainFirst(a: Candidate, b: Candidate): number {
   return (
     MAIN_FILE_FIRST.indexOf(a.kind) - MAIN_FILE_FIRST.indexOf(b.kind) ||
+    Number(/\.mp4$/i.test(a.fullName)) - Number(/\.mp4$/i.test(b.fullName)) ||
     a.fullName.length - b.fullName.length ||
     compareText(a.fullName, b.fullName)
   );

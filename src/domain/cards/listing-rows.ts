@@ -1,5 +1,5 @@
 // Finds the file names in one row of a list, among its sizes, dates, checksums and other columns.
-import { kindOfExtension } from './file-kinds';
+import { kindOfExtension, splitName } from './file-kinds';
 import { LONGEST_NAME, readFileName } from './naming-schemes';
 
 const LONGEST_PATH = 1024;
@@ -9,13 +9,14 @@ const EXTENSION = /\.([a-z\d]{2,7})(?![\w/\\-]|\.[a-z\d]{2,7}\b)/gi;
 // What reports, chat apps and checksum tools put before a name. A card's names have no colon.
 const LEAD_IN = new RegExp(
   `^(?:${[
-    /[\s'‘`*•·–—✓✔✅=:&([{]+/,
+    /[\s'‘`*•·–—✓✔✅=:&([{,;]+/,
     /[+>#-]+\s/,
-    /[^/\\]{0,200}:(?:\d\d)?(?:\s?[AP]M)?\]?\s/,
+    /.{0,200}:(?:\d\d)?(?:\s?[AP]M)?\]?\s/,
     /#?\d{1,5}[.)]\s/,
     /[\d.]{1,15}\s?(?:[KMGT]i?B?|B|bytes)\]?\s/,
     /[\da-f]{16,128}\s/,
-    /(?:and|ok|copied|copying|verified|done|passed|success|md5|sha\d{1,3}|xxh\w{0,8})\]?\s/,
+    /(?:and|ok|info|file|copied|copying|checked|verified|verifying|done|passed|success|md5|sha\d{1,3}|xxh\w{0,8})\]?\s/,
+    /[^/\\]{1,60} [–—-] (?=[a-z_]{1,4}\d{4,5}\.)/,
     /[\d./-]{1,15}\s(?=[a-z]\S{0,60}\d{3}\S{0,60}$)/,
   ]
     .map(({ source }) => source)
@@ -86,10 +87,28 @@ function bareNames(cell: string): RowName[] {
   return (spaced ? [whole] : likely).map((path) => ({ path, doubtful: true }));
 }
 
+/** A shell escapes the spaces in a name, and so does a file's address. */
+function unescaped(row: string): string {
+  const plain = row.replace(/\\ (?=\S)/g, ' ');
+  return row.includes('file://') ? plain.replace(/%20/g, ' ') : plain;
+}
+
+/** A name in quotes stays whole, whatever it holds. */
+function cellsOf(row: string): string[] {
+  return row
+    .split('"')
+    .flatMap((part, index) =>
+      index % 2 === 1 && /^[^\t]*\.\w{3,4}$/.test(part) ? [part] : part.split(CELL_BREAK),
+    )
+    .filter((cell) => cell.length > 3);
+}
+
 export function namesInRow(row: string): RowName[] {
-  const cells = row.split(CELL_BREAK).filter((cell) => cell.length > 3);
-  const files = cells.flatMap(namesWithExtensions).map((path) => ({ path, doubtful: false }));
-  if (files.length > 0) return files;
-  const bare = cells.flatMap(bareNames);
-  return bare.some(({ doubtful }) => !doubtful) ? bare.filter(({ doubtful }) => !doubtful) : bare;
+  const cells = cellsOf(unescaped(row)).map((cell) => ({ cell, paths: namesWithExtensions(cell) }));
+  const files = cells.flatMap(({ paths }) => paths).map((path) => ({ path, doubtful: false }));
+  // A row that names its clip with no extension may still have a look or a sidecar in another column.
+  if (files.some(({ path }) => splitName(path).kind !== 'companion')) return files;
+  const bare = cells.flatMap(({ cell, paths }) => (paths.length > 0 ? [] : bareNames(cell)));
+  const sure = bare.filter(({ doubtful }) => !doubtful);
+  return [...files, ...(sure.length > 0 ? sure : bare)];
 }

@@ -53,7 +53,8 @@ const SCHEMES: readonly Scheme[] = [
 const PLAIN: Scheme = { pattern: /^(?<head>.*?)(?<!\d)(?<digits>\d{1,6})$/, common: true };
 
 const COPY = /(?: ?\(\d{1,3}\)|(?: -)? copy(?: \(?\d{1,3}\)?)?|(?<=\D\d{4}) \d)$/i;
-const PROXY = /[_ .-](?:proxy|prox|pxy|prx|lowres|sub)$|(?<=(?:\d{3}|_\d{6}\w\w))S0\d$/i;
+const PROXY =
+  /[_ .-](?:proxy|prox|pxy|prx|lowres|sub)$|(?<=_CANON(?:_\d{2,3})?)_P$|(?<=(?:\d{3}|_\d{6}\w\w))S0\d$/i;
 // Sony marks a clip's metadata M01, its thumbnail T01, and so on.
 const SONY_COMPANION = /(?<=\d{3})[MTRIC]0\d$/i;
 const SURE_SONY_COMPANION = /(?<=\d{3})M0\d$|(?<=^C\d{4})[TRI]0\d$/i;
@@ -96,18 +97,18 @@ function readTime(digits: string): number | undefined {
 
 /** The stem without what marks a copy, a proxy, a sidecar or a track. */
 function clipStem(stem: string, kind: FileKind | undefined): { base: string; beside: boolean } {
-  const original = stem.replace(/^\._/, '');
+  const original = stem.trimEnd().replace(/^\._/, '');
   const uncopied = original.replace(COPY, '');
   const main = uncopied
     .replace(PROXY, '')
     .replace(kind === 'still' || kind === 'companion' ? SONY_COMPANION : SURE_SONY_COMPANION, '');
   if (kind === 'audio') {
     const take = NAMED_TRACK.test(uncopied) ? NAMED_TRACK : SOUND_TRACK;
-    return { base: uncopied.replace(take, ''), beside: original !== stem };
+    return { base: uncopied.replace(take, ''), beside: stem.startsWith('._') };
   }
   return {
     base: main.replace(NAMED_TRACK, ''),
-    beside: original !== stem || main !== uncopied || /^LRV_/i.test(stem),
+    beside: stem.startsWith('._') || main !== uncopied || /^LRV_/i.test(stem),
   };
 }
 
