@@ -14,11 +14,22 @@ import { FieldFrame, useFieldBox } from './field-frame';
 // One line of text, which wraps when it is long. Return ends it; a browser knows only the older prop for that.
 const WRAPPING = { multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmit: true } as const;
 
+const SCROLLING = { autoCorrect: false, spellCheck: false, scrollEnabled: true } as const;
+
 // No maxLength anywhere: it would cut pasted text without a word.
 const KINDS = {
   words: { ...WRAPPING, autoCapitalize: 'words' },
   code: { ...WRAPPING, autoCapitalize: 'characters', autoCorrect: false, selectTextOnFocus: true },
   file: { ...WRAPPING, autoCapitalize: 'characters', autoCorrect: false },
+  // These two take a pasted list of any length. Return ends `names`, and starts a line in `list`.
+  names: { ...WRAPPING, ...SCROLLING, autoCapitalize: 'characters' },
+  list: {
+    ...SCROLLING,
+    multiline: true,
+    autoCapitalize: 'none',
+    textAlignVertical: 'top',
+    returnKeyType: 'default',
+  },
   number: { inputMode: 'numeric', selectTextOnFocus: true },
   notes: { multiline: true, textAlignVertical: 'top', returnKeyType: 'default' },
 } satisfies Record<string, TextInputProps>;
@@ -86,7 +97,9 @@ export function Field({
         maxFontSizeMultiplier={growthLimit('body')}
         onFocus={onFocus}
         onBlur={onBlur}
-        onChangeText={(text) => onChangeText(kind === 'notes' ? text : asOneLine(text))}
+        onChangeText={(text) =>
+          onChangeText(kind === 'notes' || traits.scrollEnabled ? text : asOneLine(text))
+        }
         onSubmitEditing={onSubmitEditing}
         {...selectionColors(palette)}
         {...traits}
@@ -97,7 +110,8 @@ export function Field({
           focused && active,
           styles.input,
           kind === 'number' && styles.number,
-          kind === 'notes' && styles.notes,
+          (kind === 'notes' || kind === 'list') && styles.notes,
+          traits.scrollEnabled && styles.bounded,
         ]}
       />
     </FieldFrame>
@@ -108,5 +122,6 @@ const useStyles = themed((palette) => ({
   input: { color: palette.text },
   // Android scrolls the form from a field only if the field cannot scroll, and a single line can unless it is set left.
   number: { textAlign: 'left' },
+  bounded: { maxHeight: 2 * TARGET },
   notes: { minHeight: TARGET + space.xxl },
 }));
