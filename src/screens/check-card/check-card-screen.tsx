@@ -8,6 +8,7 @@ import { WordKey } from '@/components/key';
 import { dayRoute, goBack, useRouteId } from '@/components/navigation';
 import { Screen } from '@/components/screen';
 import { ScrollArea } from '@/components/scroll-area';
+import { useViewChange } from '@/components/stray-taps';
 import { showToast } from '@/components/toast';
 import { Waiting } from '@/components/waiting';
 import type { Listing, ListingResult } from '@/domain/cards/card-listing';
@@ -70,6 +71,9 @@ function CheckCard({ slate }: { slate: Slate }): ReactElement {
   const shown = appliedTo ?? slate;
   const listing = read && 'runs' in read ? read : undefined;
   const check = useMemo(() => listing && checkCards(shown, listing, choices), [shown, listing, choices]);
+
+  // Each choice changes the findings under the finger.
+  useViewChange(JSON.stringify(choices));
 
   const leave = (): void => goBack(dayRoute(dayId));
   const apply = async (): Promise<void> => {
