@@ -1,6 +1,8 @@
 import { setCounter } from '@/commands/cameras';
 import { perform } from '@/commands/command';
 import { addDay, proposedDay } from '@/commands/days';
+import { exportProject } from '@/commands/export-project';
+import { applyImport, openFile, reviewImport } from '@/commands/import';
 import { addProject } from '@/commands/projects';
 import { logTake } from '@/commands/slate';
 import { currentTake, editTake } from '@/commands/takes';
@@ -19,6 +21,8 @@ export function picked(content, name = 'project.takelog') {
       : Buffer.from(typeof content === 'string' ? content : JSON.stringify(content));
   return { name, size: bytes.length, read: async () => bytes };
 }
+
+const choices = (project, days) => ({ project, days: new Map(Object.entries(days)) });
 
 /** One phone's logbook on real SQLite, driven through the app's commands with no screens. */
 export class Device {
@@ -142,5 +146,26 @@ export class Device {
 
   edit(take, edit) {
     return this.do(editTake(take, edit));
+  }
+
+  /** The text of a project file, of the whole project or of one day. */
+  async export(dayId?, project = this.project) {
+    return Buffer.from((await exportProject(this.later, project.id, dayId)).bytes).toString();
+  }
+
+  /** `days` are choices by the day's id in the file. */
+  async review(content, project = 'merge', days = {}) {
+    return reviewImport(this.book, await openFile(this.book, picked(content)), choices(project, days));
+  }
+
+  /** Gives the summary, and the reversal that is Undo import. */
+  async import(content, project = 'merge', days = {}) {
+    const imported = await applyImport(
+      this.later,
+      await openFile(this.book, picked(content)),
+      choices(project, days),
+    );
+    if (this.book.held.day(this.dayId)) await this.open({ id: this.dayId });
+    return imported;
   }
 }

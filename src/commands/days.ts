@@ -1,6 +1,8 @@
 import { createDay, editDay, suggestDay, type DayDetails, type NewDay } from '@/domain/records/days';
+import { deletedDay } from '@/domain/records/removals';
 import type { Day, Project } from '@/domain/records/schemas';
 import { calendarDate } from '@/domain/records/wording';
+import { clipsIn, EMPTY_LOG } from '@/domain/slate/day-log';
 import { holdSlates } from '@/domain/slate/following';
 import { lateTakes, moveLateChange, todayAfter } from '@/domain/slate/today';
 import { daysOf } from '@/store/library';
@@ -44,12 +46,22 @@ export function moveLateTakes(todayId: string): Command {
   };
 }
 
+/** The day's project, with what it needs to keep a file from bringing the day back unasked. */
+function rememberingDeleted({ held, state }: Logbook, dayId: string): Project[] {
+  const day = held.day(dayId);
+  const project = day && held.project(day.projectId);
+  if (!project) return [];
+  const deleted = deletedDay(day, clipsIn(state.logs.get(dayId) ?? EMPTY_LOG));
+  return [{ ...project, deletedDays: [...project.deletedDays, deleted] }];
+}
+
 /** Every other day's slate stays as it is. */
 export async function deleteDay(book: Logbook, { id, projectId }: Day): Promise<Reversal> {
   await book.loadDays([id]);
   return transactReversibly(book, () => {
     const days = daysOf(book.state.days, projectId);
     return {
+      projects: rememberingDeleted(book, id),
       deletedDays: [id],
       days: holdSlates(
         [days],

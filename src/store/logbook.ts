@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { assertValid, groupBy, isEmpty, type Change, type Held } from '@/domain/records/change';
-import { stampChange } from '@/domain/records/edits';
+import { stampChange, type Author } from '@/domain/records/edits';
 import { revisionOf, type Revision } from '@/domain/records/revisions';
 import type { Day } from '@/domain/records/schemas';
 import { logOf, type DayLog } from '@/domain/slate/day-log';
@@ -15,6 +15,7 @@ import type { Database } from '@/platform/sqlite';
 import { withBookkeeping, type Source } from './bookkeeping';
 import { withoutDays, type Histories } from './history';
 import { applyChange, changedLogs, daysOf, type Library } from './library';
+import { assertWithinLimits } from './limits';
 import { LoadedClips } from './loaded-clips';
 import { openLibrary } from './open-library';
 import { selectClips } from './queries';
@@ -100,6 +101,10 @@ export class Logbook {
     return { now: this.now(), settings: this.state.settings, newId };
   }
 
+  author(): Author {
+    return { deviceId: this.state.settings.deviceId, now: this.now() };
+  }
+
   /** Covers the project's days that are loaded. */
   indexOf(projectId: string): ProjectIndex {
     return this.clips.indexOf(this.state, projectId);
@@ -146,7 +151,7 @@ export class Logbook {
 
   /** The change with its edits stamped, and without the records that it leaves as they are. */
   stamped(change: Change): Change {
-    return stampChange(change, this.held, this.now());
+    return stampChange(change, this.held, this.author());
   }
 
   /**
@@ -198,6 +203,7 @@ export class Logbook {
   private prepare(change: Change, source: Source): { change: Change; logs: Map<string, DayLog> } {
     assertValid(change);
     const logs = changedLogs(this.state, change, this.held);
+    assertWithinLimits(this.state, change, logs);
     return { change: withBookkeeping(this.state, change, logs, source, this.now()), logs };
   }
 }

@@ -3,6 +3,16 @@ import type { Database } from '@/platform/sqlite';
 
 import { selectJson } from './queries';
 
+// Edits had a time and no device. They all count as one unknown device's, so that the later replaces the
+// earlier, but each note's as another's, so that it is never taken as seen.
+const unknownEdit = (time: string, by = `'?'`): string =>
+  `json_array(json_object('by', ${by}, 'at', unixepoch(${time}) * 1000 + substr(${time}, 21, 3)))`;
+
+const CLIP_EDITS = `iif(editedAt = '{}', editedAt, (
+  SELECT json_group_object(field, ${unknownEdit('time', `'?' || iif(field = 'notes', time, '')`)}) FROM (
+    SELECT key AS field, value AS time FROM json_each(editedAt)
+    UNION ALL SELECT 'removedAt', max(value) FROM json_each(editedAt))))`;
+
 const NEW_SHAPE = `
   DROP TRIGGER take_added;
   DROP TRIGGER take_edited;
@@ -29,21 +39,23 @@ const NEW_SHAPE = `
     removedAt TEXT,
     place REAL NOT NULL,
     zone INTEGER,
-    editedAt TEXT NOT NULL,
+    edits TEXT NOT NULL,
     loggedAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   ) STRICT;
   INSERT INTO takes (id, dayId, scene, shot, takeNumber, rating, camera, fileLabel, filePrefix, fileNumber,
-      filePadding, card, notes, loggedByName, loggedByPosition, editedAt, loggedAt, updatedAt, place)
+      filePadding, card, notes, loggedByName, loggedByPosition, edits, loggedAt, updatedAt, place)
     SELECT id, dayId, scene, shot, takeNumber, rating, camera, fileLabel, filePrefix, fileNumber,
-      filePadding, card, notes, loggedByName, loggedByPosition, editedAt, loggedAt, updatedAt,
+      filePadding, card, notes, loggedByName, loggedByPosition, ${CLIP_EDITS}, loggedAt, updatedAt,
       unixepoch(loggedAt) * 1000 + substr(loggedAt, 21, 3)
     FROM earlier_takes;
   DROP TABLE earlier_takes;
   CREATE INDEX takes_by_day ON takes (dayId);
 
   ALTER TABLE projects ADD COLUMN descriptions TEXT NOT NULL DEFAULT '[]';
-  ALTER TABLE projects ADD COLUMN editedAt TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE projects ADD COLUMN aliases TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE projects ADD COLUMN edits TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE projects ADD COLUMN deletedDays TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE projects ADD COLUMN touchedAt TEXT NOT NULL DEFAULT '';
   UPDATE projects SET touchedAt = updatedAt;
 
@@ -51,6 +63,9 @@ const NEW_SHAPE = `
   ALTER TABLE shoot_days ADD COLUMN cameras TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE shoot_days ADD COLUMN followsCameras INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE shoot_days ADD COLUMN nextNote TEXT NOT NULL DEFAULT '';
+  ALTER TABLE shoot_days ADD COLUMN aliases TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE shoot_days ADD COLUMN tombstones TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE shoot_days ADD COLUMN edits TEXT NOT NULL DEFAULT '{}';
   -- Figures that are null are counted when the log opens.
   ALTER TABLE shoot_days ADD COLUMN figures TEXT;
   UPDATE shoot_days SET followsSetup = takeCount = 0 AND editedAt ->> 'position' IS NULL
@@ -62,6 +77,7 @@ const DROPPED_COLUMNS = [
   'filePrefix',
   'fileNextNumber',
   'filePadding',
+  'editedAt',
   'takeCount',
   'lastLoggedAt',
   'lastEditedAt',
@@ -73,14 +89,28 @@ interface EarlierCounter {
   number: number;
   padding: number;
   card: number;
-  changedAt: string;
+  changedAt?: string;
 }
 
 /** `shown` is the day's own camera and next file. */
-type EarlierDay = [id: string, shown: EarlierCounter, counters: EarlierCounter[]];
+type EarlierDay = [
+  id: string,
+  shown: EarlierCounter,
+  counters: EarlierCounter[],
+  editedAt: Partial<Record<'label' | 'unit' | 'position', string>>,
+];
 
 const EARLIER_DAYS = `SELECT json_group_array(json_array(id, json_object('camera', camera, 'prefix', filePrefix,
-  'number', fileNextNumber, 'padding', filePadding, 'card', 1, 'changedAt', createdAt), json(counters))) FROM shoot_days`;
+  'number', fileNextNumber, 'padding', filePadding, 'card', 1), json(counters), json(editedAt))) FROM shoot_days`;
+
+function dayEdits([, , counters, { label, unit, position }]: EarlierDay): object {
+  const times = Object.entries({ date: label, dayNumber: label, unit, position }).concat(
+    counters.map(({ camera, changedAt }) => [`counter ${camera.toLowerCase()}`, changedAt]),
+  );
+  return Object.fromEntries(
+    times.flatMap(([field, time]) => (time ? [[field, [{ by: '?', at: Date.parse(time) }]]] : [])),
+  );
+}
 
 /** Only the day's current camera rolls. Up to three others that it counted are on the readout, switched off. */
 function withCameraLines([id, shown, earlier]: EarlierDay): unknown[] {
@@ -90,14 +120,13 @@ function withCameraLines([id, shown, earlier]: EarlierDay): unknown[] {
     rolling: at === 0,
   }));
   const counters = [...earlier, ...(others.length === earlier.length ? [shown] : [])].map((counter) => {
-    const { camera, prefix, number, padding, card, changedAt } = counter;
+    const { camera, prefix, number, padding, card } = counter;
     return {
       camera,
       prefix,
       number,
       padding,
       card,
-      changedAt,
       standing: counter === shown ? 'proposed' : 'checked',
     };
   });
@@ -109,9 +138,9 @@ export async function toSchema3(db: Database): Promise<void> {
   await db.execAsync(NEW_SHAPE);
   const days = await selectJson<EarlierDay[]>(db, EARLIER_DAYS);
   await db.runAsync(
-    `UPDATE shoot_days SET cameras = value -> 1, counters = value -> 2
+    `UPDATE shoot_days SET cameras = value -> 1, counters = value -> 2, edits = value -> 3
       FROM json_each(?) AS upgraded WHERE shoot_days.id = value ->> 0`,
-    JSON.stringify(days.map(withCameraLines)),
+    JSON.stringify(days.map((day) => [...withCameraLines(day), dayEdits(day)])),
   );
   await db.execAsync(
     DROPPED_COLUMNS.map((column) => `ALTER TABLE shoot_days DROP COLUMN ${column}`).join(';'),

@@ -21,7 +21,16 @@ export interface Table<T> {
   select: string;
 }
 
-const JSON_COLUMNS = new Set(['cameras', 'counters', 'descriptions', 'editedAt', 'figures']);
+const JSON_COLUMNS = new Set([
+  'aliases',
+  'cameras',
+  'counters',
+  'deletedDays',
+  'descriptions',
+  'edits',
+  'figures',
+  'tombstones',
+]);
 const BOOLEAN_COLUMNS = new Set(['autofillEnabled', 'hapticsEnabled', 'followsSetup', 'followsCameras']);
 
 function table<T>(

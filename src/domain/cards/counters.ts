@@ -1,6 +1,5 @@
 import { compareText } from '../records/order';
 import type { Clip, Counter, Day, FileCount } from '../records/schemas';
-import { OLDEST } from '../records/stamps';
 import { reelOf } from './reels';
 
 /** A file's number, and the card that it is on. */
@@ -37,6 +36,6 @@ export function withCounter<T extends Pick<Day, 'counters'>>(
   standing: Counter['standing'] = 'checked',
 ): T {
   const held = ownCounter(day, camera);
-  const counter = { changedAt: OLDEST, ...held, camera, prefix, number, padding, card, standing };
+  const counter = { camera, prefix, number, padding, card, standing };
   return { ...day, counters: sortCounters([...day.counters.filter((other) => other !== held), counter]) };
 }

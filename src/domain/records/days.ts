@@ -68,7 +68,9 @@ export function createDay(
     counters: [],
     nextNote: '',
     figures: NO_FIGURES,
-    editedAt: {},
+    aliases: [],
+    tombstones: [],
+    edits: {},
     createdAt: toStamp(now),
     updatedAt: toStamp(now),
   });

@@ -1,6 +1,5 @@
 import { setupKey } from '../slate/setups';
 import type { Clip, Description, Project } from './schemas';
-import { OLDEST } from './stamps';
 
 type OfSetup = Pick<Clip, 'scene' | 'shot'>;
 
@@ -27,6 +26,6 @@ export function withDescription(project: Project, setup: OfSetup, text: string):
   if (text === (held?.text ?? '')) return project;
   const descriptions = held
     ? project.descriptions.map((each) => (each === held ? { ...held, text } : each))
-    : [...project.descriptions, { scene: setup.scene, shot: setup.shot ?? '', text, changedAt: OLDEST }];
+    : [...project.descriptions, { scene: setup.scene, shot: setup.shot ?? '', text }];
   return { ...project, descriptions };
 }

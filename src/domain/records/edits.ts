@@ -1,67 +1,93 @@
-// Rules and commands return plain values. Every edit gets its times here, so that a merge can weigh it.
-import { ownCounter } from '../cards/counters';
+// Rules and commands return plain values. Every edit is stamped here, so that a merge can tell who had seen what.
 import { sameValue, type Change, type Held } from './change';
-import { descriptionKey } from './descriptions';
-import { CLIP_EDITS, DAY_EDITS, PROJECT_EDITS, type Clip, type Day, type Project } from './schemas';
+import { CLIP_FIELDS, DAY_FIELDS, PROJECT_FIELDS, type Fields } from './edited-fields';
+import { compareText } from './order';
+import type { Clip, Day, Edit, Project } from './schemas';
 import { stampAfter } from './stamps';
 
-type Groups<T> = readonly (readonly [edit: string, fields: readonly (keyof T)[]])[];
+export type Stamped = Project | Day | Clip;
 
-const PROJECT_GROUPS: Groups<Project> = PROJECT_EDITS.map((field) => [field, [field]]);
-const DAY_GROUPS: Groups<Day> = Object.entries(DAY_EDITS);
-const CLIP_GROUPS: Groups<Clip> = CLIP_EDITS.map((field) => [field, [field]]);
+export interface Author {
+  deviceId: string;
+  now: number;
+}
 
-function stampFields<T extends Project | Day | Clip>(held: T, next: T, groups: Groups<T>, now: number): T {
-  const editedAt: Record<string, string> = { ...held.editedAt };
-  let changed = false;
-  for (const [edit, fields] of groups) {
-    if (fields.every((field) => sameValue(held[field], next[field]))) continue;
-    editedAt[edit] = stampAfter(now, [editedAt[edit]]);
-    changed = true;
+// Enough of a random id to tell a crew's devices apart, and short enough to put on every edit.
+const TAG_LENGTH = 8;
+
+/** Starts the `by` of an edit that the first release made, which did not record the device. */
+export const UNKNOWN_DEVICE = '?';
+
+export function editsOf(record: Stamped, field: string): readonly Edit[] {
+  return record.edits[field] ?? [];
+}
+
+export function inDeviceOrder(edits: Iterable<Edit>): Edit[] {
+  return [...edits].sort((a, b) => compareText(a.by, b.by));
+}
+
+/** The record with a new edit of each field named, which replaces every edit that it held of that field. */
+export function withEdits<T extends Stamped>(
+  record: T,
+  names: readonly string[],
+  { deviceId, now }: Author,
+): T {
+  if (names.length === 0) return record;
+  const by = deviceId.slice(-TAG_LENGTH);
+  const edits = { ...record.edits };
+  for (const name of names) {
+    const earlier = editsOf(record, name);
+    // Only this device's own last edit can move the time on, so a fast clock elsewhere does not spread.
+    const at = Math.max(now, (earlier.find((edit) => edit.by === by)?.at ?? -1) + 1);
+    const seen = earlier
+      .filter((edit) => edit.by !== by)
+      .map((edit): Edit => ({ by: edit.by, at: edit.at, replaced: true }));
+    edits[name] = inDeviceOrder([...seen, { by, at }]);
   }
-  return { ...next, editedAt, updatedAt: changed ? stampAfter(now, [held.updatedAt]) : held.updatedAt };
+  return { ...record, edits };
 }
 
-/** For the items of a list that merge one by one. */
-function stampItem<T extends { changedAt: string }>(held: T | undefined, next: T, now: number): T {
-  const keys = (Object.keys(next) as (keyof T)[]).filter((key) => key !== 'changedAt');
-  if (held && keys.every((key) => sameValue(held[key], next[key]))) return held;
-  return { ...next, changedAt: stampAfter(now, [held?.changedAt]) };
-}
-
-function stampProject(held: Project, next: Project, now: number): Project {
-  const earlier = new Map(held.descriptions.map((each) => [descriptionKey(each), each]));
-  const descriptions = next.descriptions.map((each) =>
-    stampItem(earlier.get(descriptionKey(each)), each, now),
+export function changedFields<T>(fields: Fields<T>, before: T, after: T): string[] {
+  if (before === after) return [];
+  const was = fields.valuesOf(before);
+  return [...fields.valuesOf(after)].flatMap(([name, value]) =>
+    sameValue(was.get(name), value) ? [] : [name],
   );
-  return stampFields(held, { ...next, descriptions }, PROJECT_GROUPS, now);
 }
 
-function stampDay(held: Day, next: Day, now: number): Day {
-  const counters = next.counters.map((counter) => stampItem(ownCounter(held, counter.camera), counter, now));
-  return stampFields(held, { ...next, counters, figures: held.figures }, DAY_GROUPS, now);
+/** `next`, with an edit of each field in which it differs from `held`. */
+export function amended<T extends Stamped>(fields: Fields<T>, held: T, next: T, author: Author): T {
+  return withEdits(next, changedFields(fields, held, next), author);
 }
 
-function stampAll<T extends { id: string }>(
+function stampAll<T extends Stamped>(
+  fields: Fields<T>,
   records: readonly T[] = [],
   find: (id: string) => T | undefined,
-  stamp: (held: T, next: T) => T,
+  author: Author,
+  withEveryEdit: readonly string[] = [],
 ): T[] {
   return records.flatMap((record) => {
     const held = find(record.id);
     if (!held) return [record];
-    const stamped = stamp(held, record);
-    const keys = Object.keys(held) as (keyof T)[];
-    return keys.every((key) => sameValue(held[key], stamped[key])) ? [] : [stamped];
+    const next = { ...record, edits: held.edits, updatedAt: held.updatedAt };
+    const changed = changedFields(fields, held, next);
+    if (changed.length === 0) {
+      return (Object.keys(held) as (keyof T)[]).every((key) => sameValue(held[key], next[key])) ? [] : [next];
+    }
+    const updatedAt = stampAfter(author.now, [held.updatedAt]);
+    return [withEdits({ ...next, updatedAt }, [...new Set([...changed, ...withEveryEdit])], author)];
   });
 }
 
 /** Stamps each field that differs from the held record, and leaves out the records that do not change. */
-export function stampChange(change: Change, held: Held, now: number): Change {
+export function stampChange(change: Change, held: Held, author: Author): Change {
+  const days = change.days?.map((day) => ({ ...day, figures: (held.day(day.id) ?? day).figures }));
   return {
     ...change,
-    projects: stampAll(change.projects, held.project, (was, next) => stampProject(was, next, now)),
-    days: stampAll(change.days, held.day, (was, next) => stampDay(was, next, now)),
-    clips: stampAll(change.clips, held.clip, (was, next) => stampFields(was, next, CLIP_GROUPS, now)),
+    projects: stampAll(PROJECT_FIELDS, change.projects, held.project, author),
+    days: stampAll(DAY_FIELDS, days, held.day, author),
+    // Any edit of a clip also says that it is not removed, which is how it outweighs a removal made apart.
+    clips: stampAll(CLIP_FIELDS, change.clips, held.clip, author, ['removedAt']),
   };
 }

@@ -10,9 +10,17 @@ export const LIMITS = {
   fullName: 255,
   id: 64,
   notes: 2000,
+  /** A merge keeps every note that was written apart, so a stored note can be longer than a typed one. */
+  keptNotes: 20_000,
   number: 999_999_999,
   padding: 6,
   camerasOnSlate: 4,
+  camerasADay: 100,
+  clipsADay: 30_000,
+  days: 2000,
+  descriptions: 20_000,
+  aliases: 100,
+  devices: 200,
 } as const;
 
 // SQLite ends text at a NUL, and half a surrogate pair does not survive UTF-8.
@@ -21,6 +29,15 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 /** Counts characters as people do: an emoji is one, although it takes two UTF-16 units. */
 function fits(value: string, max: number): boolean {
   return value.length <= max || (value.length <= 2 * max && [...value].length <= max);
+}
+
+export function cutTo(text: string, max: number): string {
+  return fits(text, max) ? text : [...text].slice(0, max).join('');
+}
+
+/** toLocaleString would load the locale data, which takes 30 ms of every launch. */
+export function withCommas(number: number): string {
+  return String(number).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 function bounded(base: z.ZodString, max: number): z.ZodString {
@@ -46,8 +63,7 @@ export function required(max: number): z.ZodString {
 }
 
 export function wholeNumber(min: number, max: number = LIMITS.number): z.ZodNumber {
-  // toLocaleString would load the locale data, which takes 30 ms of every launch.
-  const message = `Enter a whole number from ${min} to ${String(max).replace(/\B(?=(\d{3})+$)/g, ',')}`;
+  const message = `Enter a whole number from ${min} to ${withCommas(max)}`;
   return z.number(message).int(message).min(min, message).max(max, message);
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { typedNumber } from './fields';
+import { LIMITS, typedNumber, verbatim } from './fields';
 import {
   cameraSchema,
   clipSchema,
@@ -62,7 +62,7 @@ export const counterForm = z.object({
   padding: typedNumber(fileCountSchema.shape.padding),
 });
 
-export const noteForm = z.object({ notes: clip.notes });
+export const noteForm = z.object({ notes: verbatim(LIMITS.notes) });
 
 export const takeForm = noteForm.extend({
   scene: clip.scene,

@@ -1,4 +1,5 @@
 import { holdSlates } from '../slate/following';
+import { idsOf, withAliases } from './aliases';
 import { byId, edited, type Change } from './change';
 import { DayLabels } from './day-labels';
 import { descriptionOf, withDescription } from './descriptions';
@@ -37,10 +38,12 @@ export function createProject(
     director: details.director || null,
     defaultCamera: details.defaultCamera || null,
     descriptions: [],
-    editedAt: {},
+    aliases: [],
+    edits: {},
     createdAt: toStamp(now),
     updatedAt: toStamp(now),
     originDeviceId: deviceId,
+    deletedDays: [],
     sortIndex: endOfList(projects),
     touchedAt: toStamp(now),
   };
@@ -76,8 +79,9 @@ export function absorbProject(source: Shoot, target: Shoot): Change {
   if (source.project.id === target.project.id) throw new Error('A project cannot merge into itself');
   const moved = movedDays(source, target);
   const held = holdSlates([source.days, target.days], [...target.days, ...moved]);
+  const merged = withAliases(filledFrom(target.project, source.project), idsOf(source.project));
   return {
-    projects: [filledFrom(target.project, source.project)],
+    projects: [{ ...merged, deletedDays: [...merged.deletedDays, ...source.project.deletedDays] }],
     days: [...byId([...moved, ...held]).values()],
     deletedProjects: [source.project.id],
   };

@@ -20,12 +20,42 @@ const scene = required(LIMITS.scene);
 const shot = trimmed(LIMITS.shot);
 const camera = required(LIMITS.camera);
 
+/** One device's last edit of a field. */
+export const editSchema = z.object({
+  by: idField,
+  /** That device's clock, in milliseconds. */
+  at: wholeNumber(0, Number.MAX_SAFE_INTEGER),
+  /** Someone has seen this edit and made another. */
+  replaced: z.literal(true).optional(),
+  /** Kept only while several edits of the field stand, none replaced. */
+  value: z.unknown().optional(),
+});
+
+/** By field. A field that is as it was made has none. */
+const edits = z.record(z.string(), z.array(editSchema));
+
+/** The ids of the days or projects that this one was merged with or copied from. */
+const aliases = z.array(idField).max(LIMITS.aliases);
+
+/** Another device's removal of a clip that this one does not hold. It keeps an older file from adding the clip. */
+export const tombstoneSchema = z.object({
+  id: idField,
+  removedAt: timestampField,
+  edits: z.array(editSchema),
+});
+
+/** Enough of a deleted day to know it again in a file. */
+const deletedDaySchema = z.object({
+  ids: z.array(idField),
+  clipIds: z.array(idField),
+  tombstones: z.array(tombstoneSchema),
+});
+
 /** What a setup is, such as "Close-up, 50mm". It holds on every day of the project. */
 export const descriptionSchema = z.object({
   scene,
   shot,
   text: trimmed(LIMITS.name),
-  changedAt: timestampField,
 });
 
 export const PROJECT_EDITS = ['name', 'productionTitle', 'director', 'defaultCamera'] as const;
@@ -37,11 +67,13 @@ export const projectSchema = z.object({
   director: optionalName,
   defaultCamera: trimmed(LIMITS.camera).nullable(),
   descriptions: z.array(descriptionSchema),
-  editedAt: z.partialRecord(z.enum(PROJECT_EDITS), timestampField),
+  aliases,
+  edits,
   createdAt: timestampField,
   updatedAt: timestampField,
   originDeviceId: verbatim(LIMITS.id),
-  // These two are this device's own, and no file changes them.
+  // These three are this device's own, and no file changes them.
+  deletedDays: z.array(deletedDaySchema),
   sortIndex: wholeNumber(0),
   touchedAt: timestampField,
 });
@@ -61,7 +93,6 @@ export const counterSchema = fileCountSchema.extend({
    * `proposed` is a guess that shows only if no earlier day has the camera.
    */
   standing: z.enum(['checked', 'unchecked', 'proposed']),
-  changedAt: timestampField,
 });
 
 export const cameraSchema = z.object({ name: camera, rolling: z.boolean() });
@@ -78,13 +109,14 @@ const figuresSchema = z.object({
   touchedAt: z.string(),
 });
 
-/** The fields under each name share one edit time, since they make sense only together. */
+/** The fields under each name are edited and merged as one, since they make sense only together. */
 export const DAY_EDITS = {
-  project: ['projectId'],
-  label: ['date', 'dayNumber', 'daySuffix'],
+  projectId: ['projectId'],
+  date: ['date'],
+  dayNumber: ['dayNumber'],
+  daySuffix: ['daySuffix'],
   unit: ['unit'],
-  position: ['currentScene', 'currentShot', 'nextTakeNumber', 'followsSetup'],
-  cameras: ['cameras', 'followsCameras'],
+  position: ['currentScene', 'currentShot', 'nextTakeNumber', 'followsSetup', 'cameras', 'followsCameras'],
   nextNote: ['nextNote'],
 } as const;
 
@@ -105,9 +137,11 @@ export const daySchema = z.object({
   followsCameras: z.boolean(),
   counters: z.array(counterSchema),
   /** The coming take's note. */
-  nextNote: verbatim(LIMITS.notes),
+  nextNote: verbatim(LIMITS.keptNotes),
   figures: figuresSchema,
-  editedAt: z.partialRecord(z.enum(Object.keys(DAY_EDITS) as (keyof typeof DAY_EDITS)[]), timestampField),
+  aliases,
+  tombstones: z.array(tombstoneSchema),
+  edits,
   createdAt: timestampField,
   updatedAt: timestampField,
 });
@@ -126,6 +160,7 @@ export const CLIP_EDITS = [
   'loggedByName',
   'loggedByPosition',
   'removedAt',
+  'place',
 ] as const;
 
 const DAY_MINUTES = 24 * 60;
@@ -148,7 +183,7 @@ export const clipSchema = z.object({
   /** The file's name on the card, from Check card. */
   fullName: verbatim(LIMITS.fullName).nullable(),
   card: counterSchema.shape.card,
-  notes: verbatim(LIMITS.notes),
+  notes: verbatim(LIMITS.keptNotes),
   loggedByName: optionalName,
   loggedByPosition: optionalName,
   /** Set while the clip is under Removed. */
@@ -157,7 +192,7 @@ export const clipSchema = z.object({
   place: z.number(),
   /** Minutes east of UTC where it was logged. */
   zone: z.number().int().min(-DAY_MINUTES).max(DAY_MINUTES).nullable(),
-  editedAt: z.partialRecord(z.enum(CLIP_EDITS), timestampField),
+  edits,
   loggedAt: timestampField,
   updatedAt: timestampField,
 });
@@ -180,6 +215,9 @@ export type Day = z.infer<typeof daySchema>;
 export type Clip = z.infer<typeof clipSchema>;
 export type Camera = z.infer<typeof cameraSchema>;
 export type Description = z.infer<typeof descriptionSchema>;
+export type Edit = z.infer<typeof editSchema>;
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+export type DeletedDay = z.infer<typeof deletedDaySchema>;
 export type Figures = Day['figures'];
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -64,7 +64,7 @@ export function newClip(dayId: string, position: Position, rating: Rating, conte
     removedAt: null,
     place: now,
     zone: zoneAt(now),
-    editedAt: {},
+    edits: {},
     loggedAt: toStamp(now),
     updatedAt: toStamp(now),
   };

@@ -1,57 +1,59 @@
-import { cameraKey, dayFile, sortCounters } from '../cards/counters';
+// Completes a checked file into whole records. Nothing here looks at what the device holds.
+import { cameraKey, sameCamera, sortCounters, type CardFile } from '../cards/counters';
+import { countOf, FIRST_FILE, readLabel } from '../cards/file-label';
 import { FIRST_CAMERA, FIRST_SCENE } from '../records/days';
-import { countOf, FIRST_FILE, readLabel, stepFile, stepNumber } from '../cards/file-label';
+import { descriptionKey } from '../records/descriptions';
+import { CLIP_FIELDS, counterField, DAY_FIELDS, PROJECT_FIELDS } from '../records/edited-fields';
+import { cutTo, LIMITS } from '../records/fields';
+import { NO_FIGURES } from '../records/figures';
 import { oldestFirst } from '../records/order';
-import {
-  DAY_EDITS,
-  TAKE_EDITS,
-  type Counter,
-  type Day,
-  type FileCount,
-  type Project,
-  type Take,
-} from '../records/schemas';
-import { OLDEST, stampAfter, toStamp } from '../records/stamps';
-import type { FileDay, FileTake, ProjectFile } from './file-schema';
+import type { Clip, Counter, Day, Project, Tombstone } from '../records/schemas';
+import { latest, OLDEST, stampAfter, toStamp } from '../records/stamps';
+import { cardFileOf, positionAfter, stepOnCard } from '../slate/logging';
+import type { FileCounter, FileDay, FileTake, ProjectFile } from './file-schema';
+import { editsAt, readEdits, readFieldEdits } from './read-edits';
+import { checkCount } from './read-file';
 
-/** A record from a file, completed with defaults, beside what the file itself said. */
-export interface Arrival<Record, Sent> {
-  record: Record;
-  sent: Sent;
+export interface Arrival<T> {
+  /** With defaults for what the file leaves out. */
+  record: T;
+  /** What the file tells of its edits: who had seen what, only their times (the first release), or nothing. */
+  history: 'whole' | 'times' | 'none';
+  /** Whether the file itself gave a field. */
+  states(field: string): boolean;
 }
 
-export type ArrivingTake = Arrival<Take, FileTake>;
-export type ArrivingDay = Arrival<Day, FileDay> & { takes: ArrivingTake[] };
+export type ArrivingDay = Arrival<Day> & { clips: Arrival<Clip>[] };
 
 export interface Arrivals {
-  project: Project;
+  project: Arrival<Project>;
   days: ArrivingDay[];
 }
 
-/** A record without edit times may have changed any field it has, as late as its `updatedAt`. */
-function editTimes<Key extends string>(
-  keys: readonly Key[],
-  sent: Partial<Record<Key, string | null>> | null | undefined,
-  assumed: (key: Key) => string | undefined,
-): Partial<Record<Key, string>> {
-  const times: Partial<Record<Key, string>> = {};
-  for (const key of keys) {
-    const time = sent ? sent[key] : assumed(key);
-    if (time) times[key] = time;
-  }
-  return times;
+function gives(sent: object, field: string): boolean {
+  return (sent as Record<string, unknown>)[field] != null;
 }
 
-function completeTakes(day: FileDay, camera: string): ArrivingTake[] {
-  const dayFileCount = countOf({ filePrefix: day.filePrefix, fileNumber: 0, filePadding: day.filePadding });
+function clipEditsWithoutDevices(
+  { editedAt, notes }: FileTake,
+  { loggedAt, updatedAt }: Clip,
+): Clip['edits'] {
+  // Even with no edit times, a note that came after the take must not be taken as seen by another device.
+  if (!editedAt) return editsAt(notes && updatedAt > loggedAt ? [['notes', updatedAt]] : []);
+  const times = Object.entries(editedAt).flatMap(([field, time]) => (time ? [[field, time] as const] : []));
+  return times.length > 0 ? editsAt([...times, ['removedAt', latest(times.map(([, time]) => time))]]) : {};
+}
+
+function completeClips(day: FileDay, camera: string, dayPlace: string): Arrival<Clip>[] {
+  const dayCount = countOf({ filePrefix: day.filePrefix, fileNumber: 0, filePadding: day.filePadding });
   let previous = toStamp(Date.parse(day.date));
-  return day.takes.map((sent) => {
+  return day.takes.map((sent, index) => {
     // Without times, the file's order is the order of logging.
     const loggedAt = sent.loggedAt ?? stampAfter(0, [previous]);
-    const updatedAt = sent.updatedAt ?? OLDEST;
     previous = loggedAt;
     const { filePrefix, fileNumber, filePadding } = sent;
-    const record: Take = {
+    const notes = sent.notes ?? '';
+    const record: Clip = {
       id: sent.id,
       dayId: day.id,
       scene: sent.scene,
@@ -59,78 +61,113 @@ function completeTakes(day: FileDay, camera: string): ArrivingTake[] {
       takeNumber: sent.takeNumber,
       rating: sent.rating,
       camera: sent.camera ?? camera,
-      ...readLabel(sent.fileLabel ?? '', countOf({ filePrefix, fileNumber, filePadding }) ?? dayFileCount),
+      ...readLabel(sent.fileLabel ?? '', countOf({ filePrefix, fileNumber, filePadding }) ?? dayCount),
+      fullName: sent.fullName ?? null,
       card: sent.card ?? 1,
-      notes: sent.notes ?? '',
+      notes: sent.wholeNotes && cutTo(sent.wholeNotes, LIMITS.notes) === notes ? sent.wholeNotes : notes,
       loggedByName: sent.loggedByName ?? null,
       loggedByPosition: sent.loggedByPosition ?? null,
-      editedAt: editTimes(TAKE_EDITS, sent.editedAt, (key) =>
-        updatedAt > loggedAt && sent[key] != null ? updatedAt : undefined,
-      ),
+      removedAt: null,
+      place: sent.place ?? Date.parse(loggedAt),
+      zone: sent.zone ?? null,
+      edits: {},
       loggedAt,
-      updatedAt,
+      updatedAt: sent.updatedAt ?? OLDEST,
     };
-    return { record, sent };
+    record.edits = sent.edits
+      ? readEdits(CLIP_FIELDS, record, sent.edits, `${dayPlace}, take entry ${index + 1}`)
+      : clipEditsWithoutDevices(sent, record);
+    // A clip that was never edited has no edits to list, so its day says which release wrote it.
+    const isWhole = sent.edits || (day.edits && sent.editedAt && !record.edits.removedAt);
+    const history = isWhole ? 'whole' : sent.editedAt ? 'times' : 'none';
+    return { record, history, states: (field) => field === 'removedAt' || gives(sent, field) };
   });
 }
 
-function counterAt(
+function counterOf(
   camera: string,
-  count: FileCount,
-  card: number,
-  changedAt: string,
-  usedAt: string,
+  { prefix, number, padding, card }: CardFile,
+  standing: Counter['standing'],
 ): Counter {
-  return { ...count, camera, card, changedAt, usedAt, openedBy: null };
+  return { prefix, number, padding, camera, card, standing };
 }
 
-/** For a file without per-camera counters: each camera goes on from its last take. */
-function inferCounters(sent: FileDay, camera: string, takes: readonly ArrivingTake[]): Counter[] {
-  const counters = new Map<string, Counter>();
-  for (const {
-    record: take,
-    sent: { loggedAt },
-  } of takes) {
-    const file = countOf(take);
-    if (!file || !take.camera) continue;
-    const counter = counterAt(take.camera, stepFile(file, 1), take.card, loggedAt ?? OLDEST, take.loggedAt);
-    counters.set(cameraKey(take.camera), counter);
+function listedCounter(sent: FileCounter, standing: Counter['standing']): Counter {
+  return counterOf(sent.camera, { ...sent, card: sent.card ?? 1 }, standing);
+}
+
+/** Where a file lists no counters, each camera goes on from its last take. `clips` are oldest first. */
+function completeCounters(sent: FileDay, camera: string, clips: readonly Clip[]): Counter[] {
+  const continued = (sent.counters ? [] : clips).flatMap((clip) => {
+    const file = cardFileOf(clip);
+    return file && clip.camera ? [counterOf(clip.camera, stepOnCard(file, 1), 'checked')] : [];
+  });
+  const counters = new Map(
+    [
+      ...continued,
+      ...(sent.counters ?? []).map((counter) => listedCounter(counter, counter.standing ?? 'checked')),
+      ...sent.proposals.map((counter) => listedCounter(counter, 'proposed')),
+    ].map((counter) => [cameraKey(counter.camera), counter]),
+  );
+  const own = counters.get(cameraKey(camera));
+  const isSet = !sent.counters && sent.fileNextNumber != null;
+  if (isSet || (!own && !sent.cameras)) {
+    const fallback = own ?? { ...FIRST_FILE, card: 1 };
+    const file = {
+      prefix: sent.filePrefix ?? fallback.prefix,
+      number: sent.fileNextNumber ?? fallback.number,
+      padding: sent.filePadding ?? fallback.padding,
+      card: fallback.card,
+    };
+    counters.set(cameraKey(camera), counterOf(camera, file, isSet ? 'checked' : 'proposed'));
   }
-  if (sent.fileNextNumber != null) {
-    const fromTakes = counters.get(cameraKey(camera));
-    const count = statedFile(sent, fromTakes ?? FIRST_FILE);
-    const changedAt = sent.updatedAt ?? OLDEST;
-    counters.set(
-      cameraKey(camera),
-      counterAt(camera, count, fromTakes?.card ?? 1, changedAt, fromTakes?.usedAt ?? OLDEST),
-    );
-  }
-  return [...counters.values()];
+  return sortCounters(counters.values());
 }
 
-function statedFile(sent: FileDay, fallback: FileCount): FileCount {
-  return {
-    prefix: sent.filePrefix ?? fallback.prefix,
-    number: sent.fileNextNumber ?? fallback.number,
-    padding: sent.filePadding ?? fallback.padding,
-  };
+/** A file that lists no cameras had one rolling at a time. Its others are on the readout, switched off. */
+function rollingOnly(camera: string, counters: readonly Counter[]): Day['cameras'] {
+  const others = counters.filter((counter) => !sameCamera(counter.camera, camera));
+  return [
+    { name: camera, rolling: true },
+    ...others.map((other) => ({ name: other.camera, rolling: false })),
+  ].slice(0, LIMITS.camerasOnSlate);
 }
 
-function completeDay(sent: FileDay, project: Project): ArrivingDay {
+function dayEditsWithoutDevices({ editedAt, counters = [], updatedAt }: FileDay): Day['edits'] {
+  if (!editedAt) return {};
+  const { label, unit, position } = editedAt;
+  return editsAt([
+    ...Object.entries({ date: label, dayNumber: label, unit, position }),
+    ...counters.map(({ camera, changedAt }) => [counterField(camera), changedAt ?? updatedAt] as const),
+  ]);
+}
+
+function completeTombstones({ removed }: FileDay, place: string): Tombstone[] {
+  return removed.map(({ id, removedAt, edits }, index) => ({
+    id,
+    removedAt,
+    edits: readFieldEdits(
+      edits,
+      CLIP_FIELDS.schemaOf('removedAt'),
+      `${place}, removed take ${index + 1}, edits`,
+    ),
+  }));
+}
+
+function completeDay(sent: FileDay, project: Project, place: string): ArrivingDay {
   const usualCamera = sent.camera || project.defaultCamera || FIRST_CAMERA;
-  const takes = completeTakes(sent, usualCamera).sort((a, b) => oldestFirst(a.record, b.record));
-  const lastTake = takes.at(-1)?.record;
-  const camera = sent.camera || lastTake?.camera || usualCamera;
+  const clips = completeClips(sent, usualCamera, place).sort((a, b) => oldestFirst(a.record, b.record));
+  const lastClip = clips.at(-1)?.record;
+  const camera = sent.camera || lastClip?.camera || usualCamera;
+  const counters = completeCounters(
+    sent,
+    camera,
+    clips.map(({ record }) => record),
+  );
+  checkCount(counters.length, LIMITS.camerasADay, place, 'cameras');
+  const continued = lastClip && !sent.currentScene ? positionAfter(lastClip) : undefined;
+  const isUnstarted = !lastClip && (sent.editedAt ? !sent.editedAt.position : !sent.currentScene);
   const updatedAt = sent.updatedAt ?? OLDEST;
-  const counters =
-    sent.counters?.map((counter) => ({
-      ...counter,
-      card: counter.card ?? 1,
-      changedAt: counter.changedAt ?? updatedAt,
-      usedAt: counter.usedAt ?? updatedAt,
-      openedBy: counter.openedBy ?? null,
-    })) ?? inferCounters(sent, camera, takes);
-  const continued = sent.currentScene ? undefined : lastTake;
 
   const record: Day = {
     id: sent.id,
@@ -139,36 +176,60 @@ function completeDay(sent: FileDay, project: Project): ArrivingDay {
     dayNumber: sent.dayNumber,
     daySuffix: sent.daySuffix ?? '',
     unit: sent.unit ?? null,
-    currentScene: sent.currentScene || (lastTake?.scene ?? FIRST_SCENE),
+    currentScene: sent.currentScene || (continued?.scene ?? FIRST_SCENE),
     currentShot: sent.currentShot ?? continued?.shot ?? '',
-    nextTakeNumber: sent.nextTakeNumber ?? stepNumber(continued?.takeNumber ?? 0, 1),
-    camera,
-    ...dayFile(
-      statedFile(
-        sent,
-        counters.find((counter) => cameraKey(counter.camera) === cameraKey(camera)) ?? FIRST_FILE,
-      ),
-    ),
-    counters: sortCounters(counters),
-    editedAt: editTimes(DAY_EDITS, sent.editedAt, () => sent.updatedAt ?? undefined),
+    nextTakeNumber: sent.nextTakeNumber ?? continued?.takeNumber ?? 1,
+    followsSetup: sent.followsSetup ?? isUnstarted,
+    cameras: sent.cameras ?? rollingOnly(camera, counters),
+    followsCameras: sent.followsCameras ?? false,
+    counters,
+    nextNote: sent.nextNote ?? '',
+    figures: NO_FIGURES,
+    aliases: (sent.aliases ?? []).filter((id) => id !== sent.id),
+    tombstones: completeTombstones(sent, place),
+    edits: {},
     createdAt: sent.createdAt ?? updatedAt,
     updatedAt,
   };
-  return { record, sent, takes };
+  record.edits = sent.edits ? readEdits(DAY_FIELDS, record, sent.edits, place) : dayEditsWithoutDevices(sent);
+
+  const setCounters = sent.counters ?? (sent.fileNextNumber == null ? [] : [{ camera }]);
+  const stated = new Set([
+    ...setCounters.map((counter) => counterField(counter.camera)),
+    ...(sent.currentScene ? ['position'] : []),
+    ...(sent.camera ? ['cameras'] : []),
+  ]);
+  const history = sent.edits ? 'whole' : sent.editedAt ? 'times' : 'none';
+  return { record, history, states: (field) => stated.has(field) || gives(sent, field), clips };
 }
 
-/** Turns a checked file into whole records. Importing stamps nothing anew. */
-export function completeFile({ project: sent, days, deviceId }: ProjectFile): Arrivals {
-  const project: Project = {
+function completeProject({ project: sent, deviceId }: ProjectFile): Arrival<Project> {
+  const record: Project = {
     id: sent.id,
     name: sent.name,
     productionTitle: sent.productionTitle ?? null,
     director: sent.director ?? null,
     defaultCamera: sent.defaultCamera ?? null,
-    sortIndex: 0,
+    descriptions: [...new Map(sent.descriptions.map((setup) => [descriptionKey(setup), setup])).values()],
+    aliases: (sent.aliases ?? []).filter((id) => id !== sent.id),
+    edits: {},
     createdAt: sent.createdAt ?? sent.updatedAt ?? OLDEST,
     updatedAt: sent.updatedAt ?? OLDEST,
     originDeviceId: sent.originDeviceId ?? deviceId ?? '',
+    deletedDays: [],
+    sortIndex: 0,
+    touchedAt: OLDEST,
   };
-  return { project, days: days.map((day) => completeDay(day, project)) };
+  if (sent.edits) record.edits = readEdits(PROJECT_FIELDS, record, sent.edits, 'Project');
+  // Text that the file leaves out is null here, and null never replaces a value.
+  return { record, history: sent.edits ? 'whole' : 'none', states: () => true };
+}
+
+/** Throws a `FileRefusal` if the file's edits are not valid. */
+export function completeFile(file: ProjectFile): Arrivals {
+  const project = completeProject(file);
+  return {
+    project,
+    days: file.days.map((day, index) => completeDay(day, project.record, `Day entry ${index + 1}`)),
+  };
 }

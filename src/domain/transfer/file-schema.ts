@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
-import { trimmed, LIMITS } from '../records/fields';
+import { LIMITS, trimmed, verbatim } from '../records/fields';
 import {
+  clipSchema,
   counterSchema,
-  DAY_EDITS,
   daySchema,
+  descriptionSchema,
+  editSchema,
+  fileCountSchema,
   projectSchema,
-  TAKE_EDITS,
-  takeSchema,
+  tombstoneSchema,
 } from '../records/schemas';
 import { toStamp } from '../records/stamps';
 
@@ -42,9 +44,40 @@ function editTimes<Key extends string>(
 // Lists are checked item by item by the reader, so that a long bad one stops at its first fault.
 const list = z.custom<unknown[]>(Array.isArray, 'Must be a list');
 
+/** By field. Only the fields that a record has are read. */
+const editsByField = z.custom<Record<string, unknown>>(
+  (value) => typeof value === 'object' && !Array.isArray(value),
+  'Must be an object',
+);
+
+export const fileEditsSchema = list
+  .refine(({ length }) => length <= LIMITS.devices, `Must come from at most ${LIMITS.devices} devices`)
+  .pipe(z.array(z.object({ ...editSchema.shape, replaced: z.boolean().nullish() }, 'Must be an object')));
+
+/** The fields that the first release gives an edit time. */
+export const TIMED_CLIP_FIELDS = [
+  'scene',
+  'shot',
+  'takeNumber',
+  'rating',
+  'camera',
+  'fileLabel',
+  'notes',
+  'loggedByName',
+  'loggedByPosition',
+] as const;
+
+export const fileDescriptionSchema = z.object(descriptionSchema.shape, 'Must be an object');
+
 export const fileProjectSchema = z.object(
   {
-    ...optional({ ...projectSchema.omit({ sortIndex: true }).shape, createdAt: moment, updatedAt: moment }),
+    ...optional({
+      ...projectSchema.omit({ sortIndex: true, touchedAt: true, deletedDays: true }).shape,
+      descriptions: list,
+      edits: editsByField,
+      createdAt: moment,
+      updatedAt: moment,
+    }),
     ...projectSchema.pick({ id: true, name: true }).shape,
   },
   'Must be an object',
@@ -59,11 +92,7 @@ export const fileSchema = z.object({
 export const fileCounterSchema = z.object(
   {
     ...counterSchema.shape,
-    ...optional({
-      ...counterSchema.pick({ card: true, openedBy: true }).shape,
-      changedAt: moment,
-      usedAt: moment,
-    }),
+    ...optional({ ...counterSchema.pick({ card: true, standing: true }).shape, changedAt: moment }),
   },
   'Must be an object',
 );
@@ -71,12 +100,18 @@ export const fileCounterSchema = z.object(
 export const fileDaySchema = z.object(
   {
     ...optional({
-      ...daySchema.omit({ projectId: true }).shape,
+      ...daySchema.omit({ projectId: true, figures: true, tombstones: true }).shape,
       // The format allows these to be blank, which counts as missing.
       currentScene: trimmed(LIMITS.scene),
       camera: trimmed(LIMITS.camera),
+      filePrefix: fileCountSchema.shape.prefix,
+      fileNextNumber: fileCountSchema.shape.number,
+      filePadding: fileCountSchema.shape.padding,
       counters: list,
-      editedAt: editTimes(DAY_EDITS),
+      proposals: list,
+      removed: list,
+      edits: editsByField,
+      editedAt: editTimes(['label', 'unit', 'position']),
       createdAt: moment,
       updatedAt: moment,
     }),
@@ -89,22 +124,34 @@ export const fileDaySchema = z.object(
 export const fileTakeSchema = z.object(
   {
     ...optional({
-      ...takeSchema.omit({ dayId: true }).shape,
-      editedAt: editTimes(TAKE_EDITS),
+      ...clipSchema.omit({ dayId: true, removedAt: true }).shape,
+      notes: verbatim(LIMITS.notes),
+      wholeNotes: clipSchema.shape.notes,
+      edits: editsByField,
+      editedAt: editTimes(TIMED_CLIP_FIELDS),
       loggedAt: moment,
       updatedAt: moment,
     }),
-    ...takeSchema.pick({ id: true, scene: true, takeNumber: true, rating: true }).shape,
+    ...clipSchema.pick({ id: true, scene: true, takeNumber: true, rating: true }).shape,
   },
   'Must be an object',
 );
 
-export type FileProject = z.infer<typeof fileProjectSchema>;
+export const fileTombstoneSchema = z.object(
+  { ...tombstoneSchema.shape, removedAt: moment, edits: list },
+  'Must be an object',
+);
+
+export type FileProject = Omit<z.infer<typeof fileProjectSchema>, 'descriptions'> & {
+  descriptions: z.infer<typeof fileDescriptionSchema>[];
+};
 export type FileCounter = z.infer<typeof fileCounterSchema>;
 export type FileTake = z.infer<typeof fileTakeSchema>;
-export type FileDay = Omit<z.infer<typeof fileDaySchema>, 'takes' | 'counters'> & {
+export type FileDay = Omit<z.infer<typeof fileDaySchema>, 'takes' | 'counters' | 'proposals' | 'removed'> & {
   counters?: FileCounter[];
+  proposals: FileCounter[];
   takes: FileTake[];
+  removed: z.infer<typeof fileTombstoneSchema>[];
 };
 
 export interface ProjectFile {

@@ -1,14 +1,18 @@
 import type { z } from 'zod';
 
 import { cameraKey } from '../cards/counters';
+import { LIMITS, withCommas } from '../records/fields';
 import {
   EXTENSION,
   fileCounterSchema,
   fileDaySchema,
+  fileDescriptionSchema,
   fileSchema,
   fileTakeSchema,
+  fileTombstoneSchema,
   FORMAT_VERSION,
   MAX_FILE_BYTES,
+  type FileCounter,
   type FileDay,
   type ProjectFile,
 } from './file-schema';
@@ -86,7 +90,7 @@ function checkVersion(json: unknown): void {
   );
 }
 
-function check<T>(schema: z.ZodType<T>, value: unknown, place: string): T {
+export function check<T>(schema: z.ZodType<T>, value: unknown, place: string): T {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
@@ -101,28 +105,58 @@ function checkUnique(seen: Set<string>, key: string, place: string, noun: string
   seen.add(key);
 }
 
+export function checkCount(count: number, limit: number, place: string, things: string): void {
+  if (count > limit) throw new FileRefusal(`${place} has more than ${withCommas(limit)} ${things}.`);
+}
+
+function readList<T>(
+  schema: z.ZodType<T>,
+  entries: unknown[] | null | undefined,
+  place: string,
+  accept: (item: T, place: string) => void = () => {},
+): T[] {
+  return (entries ?? []).map((entry, index) => {
+    const item = check(schema, entry, `${place} ${index + 1}`);
+    accept(item, `${place} ${index + 1}`);
+    return item;
+  });
+}
+
+/** Counts the lists before it reads them, so that a file past a limit is refused at once. */
+function checkLengths(days: unknown[]): void {
+  checkCount(days.length, LIMITS.days, 'It', 'days');
+  for (const [index, entry] of days.entries()) {
+    const total = (...keys: string[]): number =>
+      keys
+        .map((key) => (entry as Record<string, unknown> | null)?.[key])
+        .reduce<number>((sum, list) => sum + (Array.isArray(list) ? list.length : 0), 0);
+    checkCount(total('takes', 'removed'), LIMITS.clipsADay, `Day entry ${index + 1}`, 'takes');
+    checkCount(total('counters', 'proposals'), LIMITS.camerasADay, `Day entry ${index + 1}`, 'cameras');
+  }
+}
+
 function readDays(entries: unknown[]): FileDay[] {
+  checkLengths(entries);
   const dayIds = new Set<string>();
   const takeIds = new Set<string>();
+  const newTake = ({ id }: { id: string }, place: string): void => checkUnique(takeIds, id, place, 'id');
   return entries.map((entry, dayIndex) => {
-    const dayPlace = `Day entry ${dayIndex + 1}`;
-    const day = check(fileDaySchema, entry, dayPlace);
-    checkUnique(dayIds, day.id, dayPlace, 'id');
-
-    const cameras = new Set<string>();
-    const counters = day.counters?.map((item, index) => {
-      const place = `${dayPlace}, counter ${index + 1}`;
-      const counter = check(fileCounterSchema, item, place);
-      checkUnique(cameras, cameraKey(counter.camera), place, 'camera');
-      return counter;
-    });
-    const takes = day.takes.map((item, index) => {
-      const place = `${dayPlace}, take entry ${index + 1}`;
-      const take = check(fileTakeSchema, item, place);
-      checkUnique(takeIds, take.id, place, 'id');
-      return take;
-    });
-    return { ...day, counters, takes };
+    const place = `Day entry ${dayIndex + 1}`;
+    const day = check(fileDaySchema, entry, place);
+    checkUnique(dayIds, day.id, place, 'id');
+    const [lines, counted] = [new Set<string>(), new Set<string>()];
+    day.cameras?.forEach(({ name }) => checkUnique(lines, cameraKey(name), place, 'camera'));
+    const newCounter = ({ camera }: FileCounter, at: string): void =>
+      checkUnique(counted, cameraKey(camera), at, 'camera');
+    return {
+      ...day,
+      counters: day.counters
+        ? readList(fileCounterSchema, day.counters, `${place}, counter`, newCounter)
+        : undefined,
+      proposals: readList(fileCounterSchema, day.proposals, `${place}, proposal`, newCounter),
+      takes: readList(fileTakeSchema, day.takes, `${place}, take entry`, newTake),
+      removed: readList(fileTombstoneSchema, day.removed, `${place}, removed take`, newTake),
+    };
   });
 }
 
@@ -136,5 +170,7 @@ export async function readProjectFile(picked: PickedFile): Promise<ProjectFile> 
   const json = parseJson(decode(bytes));
   checkVersion(json);
   const file = check(fileSchema, json, 'File');
-  return { ...file, days: readDays(file.days) };
+  checkCount(file.project.descriptions?.length ?? 0, LIMITS.descriptions, 'It', 'descriptions');
+  const descriptions = readList(fileDescriptionSchema, file.project.descriptions, 'Description');
+  return { ...file, project: { ...file.project, descriptions }, days: readDays(file.days) };
 }

@@ -1,19 +1,171 @@
+// The first release must be able to read every file, so what it knows is written as it knows it, and the rest
+// goes in keys that it ignores.
+import { cameraKey } from '../cards/counters';
+import { countOf, readLabel } from '../cards/file-label';
+import { counterField } from '../records/edited-fields';
+import { editsOf, type Author, type Stamped } from '../records/edits';
+import { cutTo, LIMITS } from '../records/fields';
+import { oldestFirst } from '../records/order';
+import { tombstonesOf } from '../records/removals';
+import type { Clip, Counter, Day, FileCount, Project } from '../records/schemas';
 import { toStamp } from '../records/stamps';
-import type { Bundle } from './bundle';
-import { FORMAT_VERSION } from './file-schema';
+import { camerasOf, type SlateState } from '../slate/following';
+import { FORMAT_VERSION, TIMED_CLIP_FIELDS } from './file-schema';
 
-function withoutUnset(record: object): object {
-  const kept: Record<string, unknown> = {};
-  for (const [key, value] of Object.entries(record)) if (value !== null) kept[key] = value;
-  return kept;
+export interface OutgoingDay {
+  day: Day;
+  /** What its slate shows. */
+  state: SlateState;
+  /** Removed ones too. */
+  clips: readonly Clip[];
 }
 
-export function writeProjectFile({ project, days }: Bundle, deviceId: string, now: number): string {
-  return JSON.stringify({
+/** JSON leaves out a key that is undefined. */
+function unlessEmpty<T>(list: readonly T[]): readonly T[] | undefined {
+  return list.length > 0 ? list : undefined;
+}
+
+function editTime(record: Stamped, ...fields: string[]): string | undefined {
+  const times = fields.flatMap((field) => editsOf(record, field)).map(({ at }) => at);
+  return times.length > 0 ? toStamp(Math.max(...times)) : undefined;
+}
+
+function clipEntry(clip: Clip, dayCount: FileCount): object {
+  const { id, dayId, scene, takeNumber, rating, camera, fileLabel, card, loggedAt, updatedAt } = clip;
+  const notes = cutTo(clip.notes, LIMITS.notes);
+  const isEdited = Object.keys(clip.edits).length > 0;
+  // A reader splits most labels rightly by itself.
+  const read = readLabel(fileLabel, dayCount);
+  const parts =
+    read.filePrefix === clip.filePrefix && read.filePadding === clip.filePadding ? undefined : countOf(clip);
+  return {
+    id,
+    dayId,
+    scene,
+    shot: clip.shot ?? undefined,
+    takeNumber,
+    rating,
+    camera,
+    fileLabel,
+    filePrefix: parts?.prefix,
+    fileNumber: parts?.number,
+    filePadding: parts?.padding,
+    fullName: clip.fullName ?? undefined,
+    card,
+    notes,
+    wholeNotes: notes === clip.notes ? undefined : clip.notes,
+    loggedByName: clip.loggedByName ?? undefined,
+    loggedByPosition: clip.loggedByPosition ?? undefined,
+    place: clip.place === Date.parse(loggedAt) ? undefined : clip.place,
+    zone: clip.zone ?? undefined,
+    edits: isEdited ? clip.edits : undefined,
+    editedAt: isEdited
+      ? Object.fromEntries(TIMED_CLIP_FIELDS.map((field) => [field, editTime(clip, field)]))
+      : {},
+    loggedAt,
+    updatedAt,
+  };
+}
+
+/** A day that travels alone has no earlier day to follow there, so it proposes what it shows here. */
+function proposalsOf({ day, state }: OutgoingDay, isAlone: boolean): Counter[] {
+  const proposals = new Map<string, Counter>();
+  for (const { camera, file } of isAlone ? state.lines : []) {
+    const { prefix, number, padding, card } = file;
+    proposals.set(cameraKey(camera), { prefix, number, padding, camera, card, standing: 'proposed' });
+  }
+  for (const counter of day.counters) {
+    const key = cameraKey(counter.camera);
+    if (counter.standing !== 'proposed') proposals.delete(key);
+    else if (!proposals.has(key)) proposals.set(key, counter);
+  }
+  return [...proposals.values()];
+}
+
+function dayEntry(outgoing: OutgoingDay, isAlone: boolean): object {
+  const { day, state, clips } = outgoing;
+  const { id, projectId, date, dayNumber, daySuffix, followsSetup, followsCameras, nextNote, edits } = day;
+  const { camera, file } = state.lines.find((line) => line.rolling) ?? state.lines[0]!;
+  const counters = day.counters
+    .filter(({ standing }) => standing !== 'proposed')
+    .map((counter) => {
+      const changedAt = editTime(day, counterField(counter.camera)) ?? day.updatedAt;
+      return { ...counter, changedAt, usedAt: day.figures.lastLoggedAt || changedAt };
+    });
+  return {
+    id,
+    projectId,
+    date,
+    dayNumber,
+    daySuffix,
+    unit: day.unit ?? undefined,
+    currentScene: state.scene,
+    currentShot: state.shot,
+    nextTakeNumber: state.takeNumber,
+    followsSetup,
+    camera,
+    filePrefix: file.prefix,
+    fileNextNumber: file.number,
+    filePadding: file.padding,
+    cameras: isAlone && followsCameras ? camerasOf(state.lines) : day.cameras,
+    followsCameras,
+    counters,
+    proposals: unlessEmpty(
+      proposalsOf(outgoing, isAlone).slice(0, Math.max(LIMITS.camerasADay - counters.length, 0)),
+    ),
+    nextNote,
+    aliases: unlessEmpty(day.aliases),
+    edits,
+    editedAt: {
+      label: editTime(day, 'date', 'dayNumber'),
+      unit: editTime(day, 'unit'),
+      position: editTime(day, 'position'),
+    },
+    createdAt: day.createdAt,
+    updatedAt: day.updatedAt,
+    takes: clips
+      .filter(({ removedAt }) => removedAt === null)
+      .sort(oldestFirst)
+      .map((clip) => clipEntry(clip, file)),
+    removed: unlessEmpty(tombstonesOf(day, clips)),
+  };
+}
+
+function projectEntry(project: Project): object {
+  const { id, name, sortIndex, edits, createdAt, updatedAt, originDeviceId } = project;
+  return {
+    id,
+    name,
+    productionTitle: project.productionTitle ?? undefined,
+    director: project.director ?? undefined,
+    defaultCamera: project.defaultCamera ?? undefined,
+    descriptions: unlessEmpty(project.descriptions),
+    aliases: unlessEmpty(project.aliases),
+    edits,
+    sortIndex,
+    createdAt,
+    updatedAt,
+    originDeviceId,
+  };
+}
+
+export interface Outgoing {
+  project: Project;
+  /** In shooting order. */
+  days: readonly OutgoingDay[];
+  wholeProject: boolean;
+}
+
+export function writeProjectFile(
+  { project, days, wholeProject }: Outgoing,
+  { deviceId, now }: Author,
+): Uint8Array<ArrayBuffer> {
+  const text = JSON.stringify({
     formatVersion: FORMAT_VERSION,
     exportedAt: toStamp(now),
     deviceId,
-    project: withoutUnset(project),
-    days: days.map(({ day, takes }) => ({ ...withoutUnset(day), takes: takes.map(withoutUnset) })),
+    project: projectEntry(project),
+    days: days.map((day) => dayEntry(day, !wholeProject)),
   });
+  return new TextEncoder().encode(text);
 }

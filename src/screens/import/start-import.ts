@@ -2,22 +2,18 @@ import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
+import { openFile, type OpenedFile } from '@/commands/import';
 import { withdrawQuestion, withProgress } from '@/components/dialog';
 import { dismissToast, showToast } from '@/components/toast';
-import { completeFile, type Arrivals } from '@/domain/transfer/arrivals';
-import type { ImportReview } from '@/domain/transfer/import-review';
-import { FileRefusal, INVALID_FILE, readProjectFile } from '@/domain/transfer/read-file';
+import { FileRefusal, INVALID_FILE } from '@/domain/transfer/read-file';
 import type { IncomingFile } from '@/platform/file-exchange';
 import { files } from '@/platform/files';
 import { logbook } from '@/store/launch';
-import { previewImport } from '@/store/transfer';
 import { flushTyping } from '@/store/typing';
 
-export interface PendingImport {
+export interface PendingImport extends OpenedFile {
   /** Counts the files that have arrived since launch. */
   serial: number;
-  arrivals: Arrivals;
-  review: ImportReview;
 }
 
 export const usePendingImport = create<{ pending?: PendingImport }>(() => ({}));
@@ -46,10 +42,10 @@ export async function reviewFile(file: IncomingFile): Promise<void> {
   dismissToast();
   withdrawQuestion();
   try {
-    const pending = await withProgress('Reading the file', async () => {
-      const arrivals = completeFile(await readProjectFile(file));
-      return { serial, arrivals, review: await previewImport(logbook(), arrivals) };
-    });
+    const pending = await withProgress('Reading the file', async () => ({
+      serial,
+      ...(await openFile(logbook(), file)),
+    }));
     // A slow file must not replace one that came after it.
     if (serial !== newestSerial) return;
     usePendingImport.setState({ pending });

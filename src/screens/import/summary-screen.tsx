@@ -7,8 +7,8 @@ import { goBack } from '@/components/navigation';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { ScrollArea } from '@/components/scroll-area';
-import type { ImportSummary } from '@/domain/transfer/import-plan';
 import { counted } from '@/domain/records/wording';
+import { changesNothing, type ImportSummary } from '@/domain/transfer/import-review';
 
 const OUTCOMES = [
   ['added', 'plus-thick'],
@@ -16,15 +16,23 @@ const OUTCOMES = [
   ['copied', 'content-copy'],
 ] as const;
 
-export function SummaryScreen({ summary }: { summary: ImportSummary }): ReactElement {
+export function SummaryScreen({
+  summary,
+  onUndo,
+}: {
+  summary: ImportSummary;
+  onUndo: () => void;
+}): ReactElement {
+  const isSame = changesNothing(summary);
   return (
     <Screen
       title="Imported"
       onBack={() => goBack()}
       footer={<WordKey name="Done" tone="action" onPress={() => goBack()} />}>
-      <ScrollArea textOnly>
+      <ScrollArea textOnly={isSame}>
         <View testID="import-summary">
           <Card>
+            {isSame && <Row icon="check-bold" title="Nothing changed" />}
             {OUTCOMES.map(([outcome, icon]) => {
               const { projects, days, takes } = summary[outcome];
               const total = projects + days + takes;
@@ -38,8 +46,20 @@ export function SummaryScreen({ summary }: { summary: ImportSummary }): ReactEle
                 />
               );
             })}
+            {summary.removedTakes > 0 && (
+              <Row
+                icon="trash-can-outline"
+                title={`${counted(summary.removedTakes, 'take')} removed`}
+                detail="They are under their day’s Removed."
+              />
+            )}
           </Card>
         </View>
+        {!isSame && (
+          <Card>
+            <Row icon="undo" title="Undo import" ink="action" onPress={onUndo} />
+          </Card>
+        )}
       </ScrollArea>
     </Screen>
   );
