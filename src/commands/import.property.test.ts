@@ -8,6 +8,12 @@ import { stateOf } from '@/domain/slate/following';
 import { changesNothing } from '@/domain/transfer/import-review';
 import { daysOf } from '@/store/library';
 
+// Ids break ties, so a seed repeats a run only if they repeat too.
+let mockIds = 0;
+jest.mock('@/platform/ids', () => ({
+  newId: () => jest.requireActual('node:crypto').createHash('md5').update(`${mockIds++}`).digest('hex'),
+}));
+
 const RUNS = { seed: Number(process.env.SEED ?? 2025), numRuns: Number(process.env.RUNS ?? 12) };
 const MOST_ROUNDS = 8;
 
@@ -184,7 +190,8 @@ test(
   () =>
     fc.assert(
       fc.asyncProperty(steps, async (played) => {
-        const crew = await Crew.start();
+        mockIds = 0;
+ const crew = await Crew.start();
         try {
           for (const [who, step, pick] of played) {
             const device = crew.devices[who];
