@@ -5,6 +5,8 @@ import { deleteProject, editProject, mergeProjects } from '@/commands/projects';
 import { reverse } from '@/commands/reversal';
 import { describeSetup, logTake, nextShot, noteNext } from '@/commands/slate';
 import { addClip, deleteTake, editClip, editTake, rateTake, removeClip, restoreTake } from '@/commands/takes';
+import { cardKey } from '@/domain/cards/counters';
+import { formatLabel } from '@/domain/cards/file-label';
 import { nextReel } from '@/domain/cards/reels';
 import { RATINGS } from '@/domain/records/schemas';
 
@@ -84,6 +86,18 @@ export const ACTIONS = Object.keys({ ...ON_A_DAY, ...ON_A_PROJECT });
 
 export const wordsIn = (notes = '') => notes.match(/w\d+w/g) ?? [];
 
+/** The device's days must be loaded. */
+export function countersOnUsedLabels({ book }) {
+  const fileOf = (clip) => `${cardKey(clip)} ${clip.fileLabel}`;
+  return [...book.state.days.values()].flatMap(({ id, counters }) => {
+    const used = book.state.logs.get(id).takes.flatMap(({ clips }) => clips.map(fileOf));
+    return counters
+      .filter(({ standing }) => standing !== 'proposed')
+      .map((counter) => fileOf({ ...counter, fileLabel: formatLabel(counter) }))
+      .filter((file) => used.includes(file));
+  });
+}
+
 export class Crew {
   devices;
   /** Every file sent so far, with the edits that its sender had seen. */
@@ -92,6 +106,8 @@ export class Crew {
   edits = [];
   /** Clips that someone deleted with their day or project, and perhaps with edits that had not been sent. */
   deleted = new Set();
+  /** Labels that someone's own action left a counter on although a clip had them. The slate warns of those. */
+  leftOnUsed = new Set();
   private readonly seen = new Map();
   private words = 0;
 
@@ -108,6 +124,7 @@ export class Crew {
     if (!device.book.held.day(device.dayId)) await ON_A_PROJECT.openDay(device, pick);
     if (action in ON_A_DAY && !device.book.held.day(device.dayId)) return;
     const before = new Map((await device.clips()).map((clip) => [clip.id, clip]));
+    const onUsed = countersOnUsedLabels(device);
     for (const { clock } of this.devices) clock.now += 1000;
     await (ON_A_DAY[action] ?? ON_A_PROJECT[action])(device, pick, `w${++this.words}w`);
 
@@ -127,6 +144,7 @@ export class Crew {
       this.edits.push(edit);
       seen.add(edit);
     }
+    for (const label of countersOnUsedLabels(device)) if (!onUsed.includes(label)) this.leftOnUsed.add(label);
     for (const id of before.keys()) this.deleted.add(id);
     for (const edit of seen) if (before.has(edit.clipId)) seen.delete(edit);
   }

@@ -3,7 +3,7 @@ import initSqlJs from 'sql.js';
 const sqlJs = initSqlJs();
 
 function withJsonParsed(row) {
-  const parsed = ['edits', 'editedAt', 'counters', 'cameras', 'descriptions', 'figures']
+  const parsed = ['edits', 'counters', 'cameras', 'descriptions', 'figures']
     .filter((name) => name in row)
     .map((name) => [name, JSON.parse(row[name])]);
   return { ...row, ...Object.fromEntries(parsed) };

@@ -32,7 +32,7 @@ async function threeTakes() {
 
 /** All that a user can see of the day. */
 function shown({ slate: { project, day, state, takes } }) {
-  const values = ({ editedAt, updatedAt, seen, ...clip }) => clip;
+  const values = ({ edits, updatedAt, ...clip }) => clip;
   return {
     state,
     day: [day.date, day.dayNumber, day.daySuffix, day.unit, day.nextNote, day.figures.takeCount],

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { Device } from '@testing/device';
 import { openTestDatabase } from '@testing/sqlite';
 
+import { deleteTake } from '@/commands/takes';
 import { formatLabel } from '@/domain/cards/file-label';
 import { slateStates } from '@/domain/slate/following';
 
@@ -29,20 +30,39 @@ const RELEASES = {
 
 const inIdOrder = (records) => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
 
+/** Each field's edit time, as one edit by an unknown device. */
+function editsAt(times) {
+  const edits = Object.entries(times).filter(([, time]) => time);
+  return Object.fromEntries(
+    edits.map(([field, time]) => [field, [{ by: expect.stringMatching(/^\?/), at: Date.parse(time) }]]),
+  );
+}
+
+function dayEdits({ label, unit, position }, counters) {
+  const changed = counters.map(({ camera, changedAt }) => [`counter ${camera.toLowerCase()}`, changedAt]);
+  return editsAt({ date: label, dayNumber: label, unit, position, ...Object.fromEntries(changed) });
+}
+
 /** Every value that a release stored, under today's names. */
 function expectedRecords({ projects, days, takes }) {
   return {
     projects,
-    days: days.map(({ camera, filePrefix, fileNextNumber, filePadding, counters, ...day }) => ({
+    days: days.map(({ camera, filePrefix, fileNextNumber, filePadding, counters, editedAt, ...day }) => ({
       ...day,
+      edits: dayEdits(editedAt, counters),
       cameras: expect.arrayContaining([{ name: camera, rolling: true }]),
       counters: expect.arrayContaining(
-        counters.map(({ usedAt, openedBy, ...counter }) =>
+        counters.map(({ usedAt, openedBy, changedAt, ...counter }) =>
           expect.objectContaining({ ...counter, standing: 'checked' }),
         ),
       ),
     })),
-    clips: takes.map((take) => ({ ...take, place: Date.parse(take.loggedAt), removedAt: null })),
+    clips: takes.map(({ editedAt, ...take }) => ({
+      ...take,
+      edits: editsAt(editedAt),
+      place: Date.parse(take.loggedAt),
+      removedAt: null,
+    })),
   };
 }
 
@@ -107,6 +127,20 @@ describe.each(readdirSync(FIXTURES))('what %s stored', (release) => {
     const projects = stored.projects.filter(({ name }) => name === project);
     expect(await recordsOn(device)).toMatchObject(expectedRecords({ ...stored, projects }));
     expect(slatesOn(device)).toEqual(slates);
+  });
+
+  test('its project file changes nothing in its upgraded database, and brings back nothing replaced since', async () => {
+    const device = await Device.start(undefined, read('take-log.db'));
+    const before = await recordsOn(device);
+    await device.import(read(file).toString());
+    expect(await recordsOn(device)).toEqual(before);
+
+    await device.open(daysOf(device.book.state.days, device.project.id)[0]);
+    const [removed, ...others] = device.slate.takes;
+    for (const take of others) device.edit(take, { notes: 'Replaced' });
+    device.do(deleteTake(removed));
+    await device.import(read(file).toString());
+    expect(device.slate.takes.map(({ notes }) => notes)).toEqual(others.map(() => 'Replaced'));
   });
 });
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { exportProject, ExportTooLarge } from '@/commands/export-project';
 import { Section } from '@/components/card';
 import { CardList } from '@/components/card-list';
 import { Choice, type Option } from '@/components/choice';
@@ -14,19 +15,17 @@ import type { Day, Project } from '@/domain/records/schemas';
 import { counted, dayDetail, dayName } from '@/domain/records/wording';
 import { files } from '@/platform/files';
 import { logbook } from '@/store/launch';
-import { ExportTooLarge, prepareExport, type ExportKind as Kind } from '@/store/transfer';
 import { flushTyping } from '@/store/typing';
 
-const FORMATS: readonly Option<Kind>[] = [
-  { value: 'project', name: 'Project file' },
-  { value: 'report', name: 'Text report' },
-];
+type Kind = 'project' | 'report';
+
+const FORMATS: readonly Option<Kind>[] = [{ value: 'project', name: 'Project file' }];
 
 async function share(kind: Kind, project: Project, dayId: string | undefined): Promise<void> {
   flushTyping();
   try {
     await files.share(
-      await withProgress('Preparing the file', () => prepareExport(logbook(), kind, project, dayId)),
+      await withProgress('Preparing the file', () => exportProject(logbook(), project.id, dayId)),
     );
   } catch (error) {
     const advice = dayId === undefined ? 'Export one day at a time.' : 'Export this day as a text report.';
