@@ -2,6 +2,7 @@
 // together. The Take Editor and Check card both work theirs out, show it and apply it from here.
 import { byId, type Change } from '../records/change';
 import { LIMITS } from '../records/fields';
+import { lastEditAt } from '../records/edits';
 import { compareDays, oldestFirst } from '../records/order';
 import type { Clip, Day, FileCount } from '../records/schemas';
 import { cardFileOf, stepOnCard } from '../slate/logging';
@@ -86,7 +87,7 @@ export function offerShifts(slate: Slate, original: Clip, corrected: FileCount |
 export function offerShiftsFromSameFile(slate: Slate, clip: Clip): Shift[] {
   const users = [...slate.index.usersOf(clip)].sort(oldestFirst);
   const right = users.reduce(
-    (a, b) => ((b.editedAt.fileLabel ?? '') > (a.editedAt.fileLabel ?? '') ? b : a),
+    (a, b) => (lastEditAt(b, 'fileLabel') > lastEditAt(a, 'fileLabel') ? b : a),
     users[0] ?? clip,
   );
   const file = cardFileOf(right);

@@ -22,6 +22,11 @@ export function editsOf(record: Stamped, field: string): readonly Edit[] {
   return record.edits[field] ?? [];
 }
 
+/** When any of these fields was last edited, by the editing device's clock. 0 if none was. */
+export function lastEditAt(record: Stamped, ...fields: string[]): number {
+  return Math.max(0, ...fields.flatMap((field) => editsOf(record, field)).map(({ at }) => at));
+}
+
 export function inDeviceOrder(edits: Iterable<Edit>): Edit[] {
   return [...edits].sort((a, b) => compareText(a.by, b.by));
 }

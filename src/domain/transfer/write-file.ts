@@ -3,7 +3,7 @@
 import { cameraKey } from '../cards/counters';
 import { countOf, readLabel } from '../cards/file-label';
 import { counterField } from '../records/edited-fields';
-import { editsOf, type Author, type Stamped } from '../records/edits';
+import { lastEditAt, type Author, type Stamped } from '../records/edits';
 import { cutTo, LIMITS } from '../records/fields';
 import { oldestFirst } from '../records/order';
 import { tombstonesOf } from '../records/removals';
@@ -26,8 +26,8 @@ function unlessEmpty<T>(list: readonly T[]): readonly T[] | undefined {
 }
 
 function editTime(record: Stamped, ...fields: string[]): string | undefined {
-  const times = fields.flatMap((field) => editsOf(record, field)).map(({ at }) => at);
-  return times.length > 0 ? toStamp(Math.max(...times)) : undefined;
+  const at = lastEditAt(record, ...fields);
+  return at > 0 ? toStamp(at) : undefined;
 }
 
 function clipEntry(clip: Clip, dayCount: FileCount): object {
