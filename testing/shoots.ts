@@ -1,18 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
-import { chooseCamera, switchCamera } from '@/domain/slate/cameras';
-import type { Change } from '@/domain/records/change';
-import { liveCounter } from '@/domain/cards/counters';
-import { createDay } from '@/domain/records/days';
-import { logTake } from '@/domain/slate/logging';
-import { createProject } from '@/domain/records/projects';
-import { defaultSettings, RATINGS, type Day, type Take } from '@/domain/records/schemas';
+import { addCamera, newCard, setCounter } from '@/commands/cameras';
+import type { Command } from '@/commands/command';
+import { goTo, logTake, nextShot } from '@/commands/slate';
+import { editTake } from '@/commands/takes';
 import { nextReel } from '@/domain/cards/reels';
-import { nextScene, nextShot } from '@/domain/slate/setups';
-import { positionAt, setCounter, setPosition, setupOf, startCard, type Slate } from '@/domain/slate/slate';
-import { editTake, NOTE_PHRASES } from '@/domain/records/take-edits';
-import { bundle } from '@/domain/transfer/bundle';
-import { writeProjectFile } from '@/domain/transfer/write-file';
+import type { Held } from '@/domain/records/change';
+import { createDay } from '@/domain/records/days';
+import { stampChange } from '@/domain/records/edits';
+import { createProject } from '@/domain/records/projects';
+import { defaultSettings, RATINGS, type Clip, type Day } from '@/domain/records/schemas';
+import { stateOf } from '@/domain/slate/following';
+import { NOTE_PHRASES } from '@/domain/slate/notes';
+import { ProjectIndex } from '@/domain/slate/project-index';
+import { nextScene } from '@/domain/slate/setups';
+import type { Slate } from '@/domain/slate/slate';
+import { takeOf } from '@/domain/slate/takes';
+import { writeProjectFile, type OutgoingDay } from '@/domain/transfer/write-file';
 
 const DAY_MS = 86_400_000;
 const FIRST_MORNING = Date.UTC(2024, 0, 8, 7);
@@ -21,6 +25,8 @@ export interface ShootPlan {
   name: string;
   /** The number of takes on each day. */
   days: readonly number[];
+  /** How many cameras roll on every take. */
+  cameras?: number;
   seed: number;
 }
 
@@ -31,52 +37,72 @@ function randomFrom(seed: number): () => number {
 }
 
 /** What the crew does between two takes, if anything. */
-function betweenTakes(slate: Slate, chance: number, now: number): Change {
-  const { day, days } = slate;
-  const setup = (chance < 0.04 ? nextScene : nextShot)(setupOf(day));
-  if (chance < 0.25 && setup) return setPosition(slate, positionAt(day, setup), now);
-  const reel = nextReel(liveCounter(day, days));
-  if (chance < 0.27 && reel) return startCard(slate, reel, now);
-  if (chance < 0.32)
-    return switchCamera(slate, chooseCamera(slate, day.camera === 'A' ? 'B' : 'A', true), now);
-  return {};
+function betweenTakes({ state }: Slate, chance: number): Command[] {
+  const scene = nextScene(state);
+  if (chance < 0.04 && scene) return [goTo({ ...scene, takeNumber: 1 })];
+  if (chance < 0.25) return [nextShot];
+  if (chance > 0.27) return [];
+  return state.lines.flatMap(({ camera, file }) =>
+    [nextReel(file) ?? []].flat().map((first) => newCard(camera, first)),
+  );
 }
 
-/** A project file of a two-camera shoot, played through the app's own rules. */
-export function shootFile({ name, days: takeCounts, seed }: ShootPlan): { name: string; text: string } {
+/** A project file of a shoot, played through the app's own commands with no database under them. */
+export function shootFile({ name, days: takeCounts, cameras = 1, seed }: ShootPlan): {
+  name: string;
+  text: string;
+} {
   const random = randomFrom(seed);
   const pick = <T>(items: readonly T[]): T => items[Math.floor(random() * items.length)]!;
   const settings = defaultSettings(randomUUID());
+  const { deviceId } = settings;
   const details = { name, productionTitle: '', director: '', defaultCamera: '' };
-  const project = createProject(randomUUID(), [], details, settings.deviceId, FIRST_MORNING);
-  const days: Day[] = [];
-  const takes: Take[] = [];
+  const project = createProject(randomUUID(), [], details, deviceId, FIRST_MORNING);
+  const index = new ProjectIndex();
+  const shot: OutgoingDay[] = [];
 
-  for (const [index, takeCount] of takeCounts.entries()) {
-    let now = FIRST_MORNING + index * DAY_MS;
-    const date = new Date(now).toISOString().slice(0, 10);
-    let day = createDay(
-      randomUUID(),
-      project.id,
-      days,
-      { date, dayNumber: index + 1, unit: '', camera: 'A' },
-      now,
-    );
-    const slate = (): Slate => ({ day, days, takes: [] });
-    const apply = (change: Change): unknown => (day = change.days?.[0] ?? day);
-    if (index === 0) apply(setCounter(slate(), { prefix: 'A001C', number: 1, padding: 3 }, now));
-    else apply(betweenTakes(slate(), 0, now));
+  for (const [at, takeCount] of takeCounts.entries()) {
+    let now = FIRST_MORNING + at * DAY_MS;
+    const earlier = shot.slice(-1).map((each) => each.day);
+    const label = { date: new Date(now).toISOString().slice(0, 10), dayNumber: at + 1, daySuffix: '' };
+    let day: Day = createDay(randomUUID(), project.id, earlier, { ...label, unit: '', camera: 'A' }, now);
+    const clips = new Map<string, Clip>();
+    const held: Held = { project: () => project, day: () => day, clip: (id) => clips.get(id) };
+    const slate = (): Slate => {
+      const days = [...earlier, day];
+      return {
+        project,
+        day,
+        days,
+        state: stateOf(day, days),
+        takes: [],
+        logs: new Map(),
+        index,
+        clip: held.clip,
+      };
+    };
+    const play = (command: Command): readonly Clip[] => {
+      const outcome = command(slate(), { now, settings, newId: randomUUID });
+      const change = stampChange(outcome?.change ?? {}, held, { deviceId, now });
+      day = change.days?.[0] ?? day;
+      for (const clip of change.clips ?? []) clips.set(clip.id, clip);
+      return change.clips ?? [];
+    };
+
+    if (at > 0) betweenTakes(slate(), 0).forEach(play);
+    else
+      [
+        setCounter('A', { prefix: 'A001C', padding: 3 }),
+        ...Array<Command>(cameras - 1).fill(addCamera),
+      ].forEach(play);
     for (let count = 0; count < takeCount; count++) {
-      now += DAY_MS / 2 / takeCount;
-      const { take, change } = logTake(slate(), { id: randomUUID(), rating: pick(RATINGS), settings, now });
-      apply(change);
-      takes.push(random() < 0.3 ? editTake(take, { notes: pick(NOTE_PHRASES) }, now) : take);
-      apply(betweenTakes(slate(), random(), now));
+      now += Math.floor(DAY_MS / 2 / takeCount);
+      const take = takeOf(play(logTake(pick(RATINGS))));
+      if (random() < 0.3) play(editTake(take, { notes: pick(NOTE_PHRASES) }));
+      betweenTakes(slate(), random()).forEach(play);
     }
-    days.push(day);
+    shot.push({ day, state: slate().state, clips: [...clips.values()] });
   }
-  return {
-    name: `${name}.takelog`,
-    text: writeProjectFile(bundle(project, days, takes), settings.deviceId, Date.now()),
-  };
+  const bytes = writeProjectFile({ project, days: shot, wholeProject: true }, { deviceId, now: Date.now() });
+  return { name: `${name}.takelog`, text: new TextDecoder().decode(bytes) };
 }
