@@ -16,21 +16,14 @@ export class Swipe {
   private endedAt = -Infinity;
 
   constructor() {
+    // A function written here would be compiled as a worklet, which has no `this`.
     this.gesture = Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX(-space.l)
       .failOffsetY([-space.m, space.m])
-      .onStart(() => (this.active = true))
-      .onUpdate(({ translationX }) => this.touched?.slide(Math.min(translationX, 0)))
-      .onEnd(({ translationX }, finished) => {
-        this.endedAt = performance.now();
-        if (this.touched && finished && translationX <= -DELETES_AT) removeTake(this.touched.take);
-      })
-      .onFinalize(() => {
-        this.touched?.slide(0);
-        this.touched = undefined;
-        this.active = false;
-      });
+      .onUpdate(this.move.bind(this))
+      .onEnd(this.end.bind(this))
+      .onFinalize(this.release.bind(this));
   }
 
   /** A row calls this as a finger lands on it. */
@@ -40,7 +33,26 @@ export class Swipe {
 
   /** A browser follows a mouse swipe with a click, which is no tap. */
   unlessSwiped(action: () => void): void {
-    if (!this.active && performance.now() - this.endedAt > CLICK_AFTER_SWIPE_MS) action();
+    if (this.active || performance.now() - this.endedAt < CLICK_AFTER_SWIPE_MS) return;
+    this.release();
+    action();
+  }
+
+  /** Lets go of the row, so that a swipe that starts anywhere else deletes nothing. */
+  release(): void {
+    this.touched?.slide(0);
+    this.touched = undefined;
+    this.active = false;
+  }
+
+  private move({ translationX }: { translationX: number }): void {
+    this.active = true;
+    this.touched?.slide(Math.min(translationX, 0));
+  }
+
+  private end({ translationX }: { translationX: number }, finished: boolean): void {
+    this.endedAt = performance.now();
+    if (this.touched && finished && translationX <= -DELETES_AT) removeTake(this.touched.take);
   }
 }
 

@@ -68,9 +68,14 @@ export function TakeList({ ref, slate, width, notices, onOpen }: TakeListProps):
       list.current?.scrollToOffset({ offset: offset.current + hidden + space.s, animated: false });
   };
 
+  const beforeRowsHear = (): boolean => {
+    swipe.release();
+    return false;
+  };
+
   return (
     <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.fill}>
+      <View collapsable={false} onStartShouldSetResponderCapture={beforeRowsHear} style={styles.fill}>
         <FlatList
           ref={list}
           testID="take-list"
