@@ -18,6 +18,8 @@ export interface Geometry {
   /** In a short landscape window the top bar moves over the list, and with more cameras the keys do too. */
   barOverList: boolean;
   keysOverList: boolean;
+  /** The title gets one line, and the note buttons scroll with the list, which has hardly any room. */
+  cramped: boolean;
   margin: number;
   gap: number;
   readoutWidth: number;
@@ -52,6 +54,7 @@ export function useGeometry(cameras: number): Geometry {
     wide,
     barOverList,
     keysOverList: wide && tight && column - usualRow - usualRating + readoutRow + ratingHeight > height,
+    cramped: tight && !wide,
     margin,
     gap,
     readoutWidth: width - 2 * margin,

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Covered } from '@/components/covered';
 import { useRouteId } from '@/components/navigation';
+import { dismissToast } from '@/components/toast';
 import { Waiting } from '@/components/waiting';
 import { StayAwake } from '@/platform/stay-awake';
 import { MissingScreen } from '@/screens/trouble/missing-screen';
@@ -19,6 +20,11 @@ export function SlateScreen(): ReactElement {
   const focused = useIsFocused();
   const [panel, setPanel] = useState<OpenPanel>();
   useLoadedProject(projectId, dayId);
+  // A toast's offer is about the slate, and would be misread over a panel.
+  const open = (next: OpenPanel): void => {
+    dismissToast();
+    setPanel(next);
+  };
 
   if (projectId === undefined) return <MissingScreen what="day" />;
   // No key shows until the day is loaded, so no tap is ever dropped.
@@ -27,12 +33,10 @@ export function SlateScreen(): ReactElement {
   return (
     <Covered
       by={
-        panel && (
-          <SlatePanel panel={panel} slate={slate} onOpen={setPanel} onClose={() => setPanel(undefined)} />
-        )
+        panel && <SlatePanel panel={panel} slate={slate} onOpen={open} onClose={() => setPanel(undefined)} />
       }>
       {focused && <StayAwake />}
-      <SlateView slate={slate} onOpen={setPanel} />
+      <SlateView slate={slate} onOpen={open} />
     </Covered>
   );
 }

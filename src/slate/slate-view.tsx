@@ -27,8 +27,18 @@ export function SlateView({ slate, onOpen }: { slate: Slate; onOpen: OnOpen }): 
   const styles = useStyles();
   const { project, day, state, takes } = slate;
   const dayId = day.id;
-  const { wide, barOverList, keysOverList, margin, gap, readoutWidth, readoutRow, ratingHeight, listWidth } =
-    useGeometry(state.lines.length);
+  const {
+    wide,
+    barOverList,
+    keysOverList,
+    cramped,
+    margin,
+    gap,
+    readoutWidth,
+    readoutRow,
+    ratingHeight,
+    listWidth,
+  } = useGeometry(state.lines.length);
   const insets = useSafeAreaInsets();
   const list = useRef<TakeListRef>(null);
   const unsaved = useIsUnsaved(dayId);
@@ -55,8 +65,12 @@ export function SlateView({ slate, onOpen }: { slate: Slate; onOpen: OnOpen }): 
       dayId={dayId}
       dayName={dayName(day)}
       date={day.date}
+      mostLines={cramped ? 1 : 2}
       onOpen={onOpen}
     />
+  );
+  const noteBar = (
+    <NoteBar newest={takes[0]} nextNote={day.nextNote} nextTakeNumber={state.takeNumber} onOpen={onOpen} />
   );
   const keys = (
     <>
@@ -96,17 +110,19 @@ export function SlateView({ slate, onOpen }: { slate: Slate; onOpen: OnOpen }): 
         <View
           style={styles.sheet}
           onLayout={({ nativeEvent }) => useToasts.setState({ ceiling: nativeEvent.layout.height })}>
-          <NoteBar
-            newest={takes[0]}
-            nextNote={day.nextNote}
-            nextTakeNumber={state.takeNumber}
-            onOpen={onOpen}
-          />
+          {!cramped && noteBar}
           <TakeList
             ref={list}
             slate={slate}
             width={listWidth}
-            notices={hasAdvice(advice) ? <Notices day={day} advice={advice} onOpen={onOpen} /> : null}
+            header={
+              cramped || hasAdvice(advice) ? (
+                <>
+                  {cramped && noteBar}
+                  {hasAdvice(advice) && <Notices day={day} advice={advice} onOpen={onOpen} />}
+                </>
+              ) : null
+            }
             onOpen={onOpen}
           />
         </View>

@@ -39,11 +39,11 @@ interface TakeListProps {
   ref: Ref<TakeListRef>;
   slate: Slate;
   width: number;
-  notices: ReactElement | null;
+  header: ReactElement | null;
   onOpen: OnOpen;
 }
 
-export function TakeList({ ref, slate, width, notices, onOpen }: TakeListProps): ReactElement {
+export function TakeList({ ref, slate, width, header, onOpen }: TakeListProps): ReactElement {
   const { takes } = slate;
   const unsaved = useLogbook((state) => state.unsaved);
   const swipe = useSwipe();
@@ -103,7 +103,7 @@ export function TakeList({ ref, slate, width, notices, onOpen }: TakeListProps):
           scrollEventThrottle={16}
           initialNumToRender={Math.ceil(height / 2 / TARGET)}
           windowSize={scrolled ? DRAWN.scrolled : DRAWN.atTop}
-          ListHeaderComponent={notices}
+          ListHeaderComponent={header}
           ListEmptyComponent={Empty}
           ListFooterComponent={ToastClearance}
           contentContainerStyle={{ paddingBottom: bottom + space.l }}

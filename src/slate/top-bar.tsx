@@ -57,11 +57,20 @@ interface TopBarProps {
   dayId: string;
   dayName: string;
   date: string;
+  /** More would push the rating keys down a small phone. */
+  mostLines: number;
   onOpen: OnOpen;
 }
 
-/** Each line of the title is one line at most, since more would move the rating keys. */
-export function TopBar({ projectId, projectName, dayId, dayName, date, onOpen }: TopBarProps): ReactElement {
+export function TopBar({
+  projectId,
+  projectName,
+  dayId,
+  dayName,
+  date,
+  mostLines,
+  onOpen,
+}: TopBarProps): ReactElement {
   const styles = useStyles();
   const dayTitle = `${dayName}, ${dateName(date, 'short')}`;
   return (
@@ -72,10 +81,10 @@ export function TopBar({ projectId, projectName, dayId, dayName, date, onOpen }:
         onPress={() => onOpen({ name: 'menu' })}
         style={styles.plate}>
         <View style={styles.title}>
-          <Text kind="key" numberOfLines={1} centred>
+          <Text kind="key" numberOfLines={mostLines} centred>
             {projectName}
           </Text>
-          <Text kind="keySmall" numberOfLines={1} centred>
+          <Text kind="keySmall" numberOfLines={mostLines} centred>
             {dayTitle}
           </Text>
         </View>
