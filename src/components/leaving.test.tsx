@@ -2,6 +2,8 @@ import { BackHandler } from 'react-native';
 
 import { act, button, fireEvent, screen, settle, startApp, tap, type } from '@testing/phone';
 
+import { showToast } from './toast';
+
 /** A touch as a phone delivers it: the views above the control may take it first. */
 async function touch(name, { at, x = 100 }) {
   const control = button(name);
@@ -43,6 +45,16 @@ test('two fast touches on a key that was already there both count', async () => 
   await touch('Good', { at: 5600 });
   await touch('Good', { at: 5680 });
   expect(screen.getAllByTestId('take-row')).toHaveLength(2);
+});
+
+test('a double touch on a toast’s button does not reach the toast that follows it', async () => {
+  await startApp();
+  const run = jest.fn(() => showToast({ message: 'Couldn’t share', actions: [{ name: 'Retry', run }] }));
+  act(() => void run());
+  run.mockClear();
+  await touch('Retry', { at: 9000 });
+  await touch('Retry', { at: 9200 });
+  expect(run).toHaveBeenCalledTimes(1);
 });
 
 test('the back button asks about a field that cannot be saved, as the Back key does', async () => {
