@@ -8,8 +8,6 @@ import { CardSlice } from './card';
 import { LIST_DEFAULTS } from './list-defaults';
 import { ToastClearance } from './toast-host';
 
-export const NO_SCROLL_ANCHOR = LIST_DEFAULTS.maintainVisibleContentPosition;
-
 interface CardListProps<T> {
   items: readonly T[];
   keyOf: (item: T) => string;
