@@ -45,6 +45,13 @@
           opacity: 0;
         }
       }
+      /* The router hides a covered screen with display: none. Its list would then measure every row as
+         0 high, and draw them all. This hides it and keeps its size. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
       /* A field's caret shows its focus, and a panel is not a control. */
       input:not([type='date']),
       textarea,
