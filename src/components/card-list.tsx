@@ -14,10 +14,19 @@ interface CardListProps<T> {
   renderRow: (item: T) => ReactNode;
   header?: ReactNode;
   empty?: ReactElement;
+  /** The index of a row to have in view at first. */
+  inView?: number;
 }
 
 /** A card of any length, which fills its parent and scrolls. It brings a row that is added into view. */
-export function CardList<T>({ items, keyOf, renderRow, header, empty }: CardListProps<T>): ReactElement {
+export function CardList<T>({
+  items,
+  keyOf,
+  renderRow,
+  header,
+  empty,
+  inView = 0,
+}: CardListProps<T>): ReactElement {
   const list = useRef<FlashListRef<T>>(null);
   const earlier = useRef(items);
   useEffect(() => {
@@ -40,6 +49,7 @@ export function CardList<T>({ items, keyOf, renderRow, header, empty }: CardList
           {renderRow(item)}
         </CardSlice>
       )}
+      onLoad={() => inView > 0 && void list.current?.scrollToIndex({ index: inView, viewPosition: 0.5 })}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={empty}
       ListFooterComponent={ToastClearance}

@@ -51,7 +51,7 @@ function asOneLine(text: string): string {
 }
 
 /** Android paints the selection colour behind the text as it is. iOS thins it, and draws the caret in it. */
-function selectionColors({ selection, action }: Palette): TextInputProps {
+export function selectionColors({ selection, action }: Palette): TextInputProps {
   return Platform.OS === 'android'
     ? { selectionColor: selection, cursorColor: action, selectionHandleColor: action }
     : { selectionColor: action };

@@ -30,6 +30,7 @@ export const ICON_NAMES = [
   'export-variant',
   'folder-outline',
   'help-circle-outline',
+  'magnify',
   'menu',
   'minus-thick',
   'movie-open',

@@ -27,6 +27,12 @@ export function checkCardRoute(dayId: string): Href {
   return `/check-card/${toSegment(dayId)}`;
 }
 
+/** `id` is of the project, or of the day whose slate Find opens from. */
+export function openFind(from: 'project' | 'day', id: string): void {
+  noteViewChange();
+  router.navigate(`/find/${from}/${toSegment(id)}`);
+}
+
 /** Props for a row that opens a day. Its takes load while the finger is still down. */
 export function slateLink(dayId: string): { onPressIn: () => void; onPress: () => void } {
   // The slate asks again, and shows a failure.

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View, type ViewStyle } from 
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { marksOf } from '@/components/take-files';
 import { Text } from '@/components/text';
 import { useToasts } from '@/components/toast';
 import { ToastClearance } from '@/components/toast-host';
@@ -83,11 +84,8 @@ export function TakeList({ ref, slate, width, header, onOpen }: TakeListProps): 
           keyExtractor={keyOf}
           renderItem={({ item: take, index }) => (
             <TakeRow
-              take={take}
+              {...marksOf(take, slate.index, unsaved)}
               width={width}
-              origins={take.clips.map((clip) => slate.index.originOf(clip)).join('\0')}
-              sharesFile={take.clips.some((clip) => slate.index.sharesFile(clip))}
-              unsaved={take.clips.some(({ id }) => unsaved.has(id))}
               opensSetup={!sameSetup(take, takes[index + 1] ?? take)}
               choosingRating={take === choosing}
               swipe={swipe}

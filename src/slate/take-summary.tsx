@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, NOT_SAVED } from '@/components/badge';
-import { FileLabel } from '@/components/file-label';
+import { Files, filesOf, spokenRow, type MarkedTake } from '@/components/take-files';
 import { RatingMark, RingedNumber } from '@/components/take-marks';
 import { Text } from '@/components/text';
-import { RATING_NAMES, setupName, takeName } from '@/domain/records/wording';
-import { labelsOf, type Take } from '@/domain/slate/takes';
+import { setupName, takeName } from '@/domain/records/wording';
 import { useTextScale } from '@/platform/text-scale';
 import { useIsLargeText } from '@/theme/layout';
 import { space } from '@/theme/metrics';
@@ -17,13 +16,8 @@ const LEAST_NAME = 84;
 // An average letter of the small face that says which camera a file is from.
 const SMALL_LETTER = 7.5;
 
-export interface ListedTake {
-  take: Take;
+export interface ListedTake extends MarkedTake {
   width: number;
-  /** Each clip's camera and card where its label needs them, parted by NUL. As text, it redraws a row only when it differs. */
-  origins: string;
-  sharesFile: boolean;
-  unsaved: boolean;
 }
 
 interface Summary {
@@ -34,51 +28,11 @@ interface Summary {
   content: ReactElement;
 }
 
-interface ShownFile {
-  id: string;
-  label: string;
-  /** Its camera and card, and its rating if that is not the take's. */
-  remark: string;
-}
-
-function filesOf({ take, origins }: ListedTake): ShownFile[] {
-  const from = origins.split('\0');
-  return take.clips.map(({ id, fileLabel: label, rating }, at) => {
-    const remarks = [from[at], rating !== take.rating && RATING_NAMES[rating], !label && 'no file'];
-    return { id, label, remark: remarks.filter(Boolean).join(', ') };
-  });
-}
-
-function Files({ files, width }: { files: readonly ShownFile[]; width?: number }): ReactElement {
-  return (
-    <View style={{ width }}>
-      {files.map(({ id, label, remark }) => (
-        <View key={id} style={[styles.file, width === undefined ? styles.wrapping : styles.atEnd]}>
-          {remark !== '' && (
-            <Text kind="badge" ink="secondary">
-              {remark}
-            </Text>
-          )}
-          {label !== '' && <FileLabel label={label} />}
-        </View>
-      ))}
-    </View>
-  );
-}
-
 /** What a take's row shows and says. */
 export function useTakeSummary(listed: ListedTake): Summary {
   const { take, width, sharesFile, unsaved } = listed;
   const largeText = useIsLargeText();
   const files = filesOf(listed);
-  const spoken = [
-    [takeName(take), take.rating.toUpperCase(), ...labelsOf(take)].join(' '),
-    ...files.map(({ remark }) => remark),
-    take.isDuplicate && 'dup',
-    sharesFile && 'same file',
-    unsaved && NOT_SAVED,
-    take.notes,
-  ];
 
   const scale = Math.min(useTextScale(), growthLimit('tag'));
   const ratingWidth = RATING_WIDTH * scale;
@@ -93,7 +47,7 @@ export function useTakeSummary(listed: ListedTake): Summary {
   const stacks = largeText && !inLine;
 
   return {
-    spoken: spoken.filter(Boolean).join(', '),
+    spoken: spokenRow(listed),
     ratingPlace: { width: ratingWidth, right: space.l + (inLine ? filesWidth : 0) },
     content: (
       <>
@@ -132,5 +86,4 @@ const styles = StyleSheet.create({
   squeezedName: { flex: 1 },
   file: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
   wrapping: { flexWrap: 'wrap' },
-  atEnd: { justifyContent: 'flex-end' },
 });

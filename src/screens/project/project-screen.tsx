@@ -1,30 +1,40 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { UnsavedBadge } from '@/components/badge';
-import { Card, Section } from '@/components/card';
+import { Section } from '@/components/card';
 import { CardList } from '@/components/card-list';
 import { IconKey, WordKey } from '@/components/key';
 import { Message } from '@/components/message';
-import { goBack, slateLink, useRouteId } from '@/components/navigation';
-import { FlatButton, Row } from '@/components/row';
+import { goBack, openFind, useRouteId } from '@/components/navigation';
 import { Screen } from '@/components/screen';
+import { useNow } from '@/components/use-now';
 import type { Day } from '@/domain/records/schemas';
-import { counted, dayDetail, dayName } from '@/domain/records/wording';
+import { calendarDate } from '@/domain/records/wording';
 import { useLibrary } from '@/store/hooks';
 import { daysOf } from '@/store/library';
+import { space } from '@/theme/metrics';
 
 import { ExportPanel } from '../export/export-panel';
 import { EditProjectPanel } from '../projects/project-form';
 import { MissingScreen } from '../trouble/missing-screen';
 import { EditDayPanel, NewDayPanel } from './day-form';
+import { DayRow } from './day-row';
 
 /** `project` and `report` are the two exports; a day opens its form. */
 type OpenPanel = 'new-day' | 'edit' | 'project' | 'report' | Day;
+
+/** Today's first day, or else the last one before today. */
+function currentDay(days: readonly Day[], today: string): number {
+  const coming = days.findIndex(({ date }) => date >= today);
+  if (coming < 0) return days.length - 1;
+  return days[coming]?.date === today ? coming : coming - 1;
+}
 
 export function ProjectScreen(): ReactElement {
   const projectId = useRouteId();
   const library = useLibrary();
   const [panel, setPanel] = useState<OpenPanel>();
+  const today = calendarDate(new Date(useNow()));
   const project = library.projects.find(({ id }) => id === projectId);
   if (!project) return <MissingScreen what="project" />;
 
@@ -33,8 +43,7 @@ export function ProjectScreen(): ReactElement {
   const renderPanel = (open: OpenPanel): ReactElement => {
     if (open === 'new-day') return <NewDayPanel project={project} onClose={onClose} />;
     if (open === 'edit') return <EditProjectPanel project={project} onClose={onClose} />;
-    if (typeof open === 'string')
-      return <ExportPanel project={project} days={days} suggested={open} onClose={onClose} />;
+    if (typeof open === 'string') return <ExportPanel project={project} suggested={open} onClose={onClose} />;
     return <EditDayPanel original={open} onClose={onClose} />;
   };
 
@@ -42,42 +51,36 @@ export function ProjectScreen(): ReactElement {
     <Screen
       title={project.name}
       onBack={() => goBack()}
-      keys={<IconKey name="Edit project" icon="pencil" onPress={() => setPanel('edit')} />}
-      footer={<WordKey name="Add Day" icon="plus-thick" tone="action" onPress={() => setPanel('new-day')} />}
+      keys={
+        <>
+          <IconKey name="Find" icon="magnify" onPress={() => openFind('project', projectId)} />
+          <IconKey name="Edit project" icon="pencil" onPress={() => setPanel('edit')} />
+        </>
+      }
+      footer={
+        <View style={styles.foot}>
+          <View style={styles.exports}>
+            <WordKey name="Export report" style={styles.half} onPress={() => setPanel('report')} />
+            <WordKey name="Export project file" style={styles.half} onPress={() => setPanel('project')} />
+          </View>
+          <WordKey name="Add Day" icon="plus-thick" tone="action" onPress={() => setPanel('new-day')} />
+        </View>
+      }
       panel={panel && renderPanel(panel)}>
       <CardList
         items={days}
         keyOf={({ id }) => id}
-        header={
-          <>
-            <Card>
-              <Row title="Export project file" icon="export-variant" onPress={() => setPanel('project')} />
-              <Row title="Export report" icon="text-box-outline" onPress={() => setPanel('report')} />
-            </Card>
-            {days.length > 0 && <Section title="Shoot days" />}
-          </>
-        }
+        inView={currentDay(days, today)}
+        header={days.length > 0 && <Section title="Shoot days" />}
         empty={<Message icon="calendar-blank-outline" title="No shoot days yet." />}
-        renderRow={(day) => (
-          <Row
-            testID="day-row"
-            title={dayName(day)}
-            detail={dayDetail(day)}
-            value={counted(day.figures.takeCount, 'take')}
-            end={<UnsavedBadge id={day.id} />}
-            {...slateLink(day.id)}
-            beside={
-              <FlatButton
-                name={`Edit ${dayName(day)}`}
-                words=""
-                icon="pencil"
-                ink="secondary"
-                onPress={() => setPanel(day)}
-              />
-            }
-          />
-        )}
+        renderRow={(day) => <DayRow day={day} today={today} onEdit={setPanel} />}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  foot: { gap: space.s },
+  exports: { flexDirection: 'row', gap: space.s },
+  half: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/card';
+import { openFind } from '@/components/navigation';
 import { Panel } from '@/components/panel';
 import { Row } from '@/components/row';
 import { RATINGS } from '@/domain/records/schemas';
@@ -23,6 +24,14 @@ export function DayMenu({ slate, onClose, onOpen }: SlatePanelProps & { onOpen: 
         />
       </Card>
       <Card>
+        <Row
+          title="Find"
+          icon="magnify"
+          onPress={() => {
+            onClose();
+            openFind('day', day.id);
+          }}
+        />
         <Row
           title="Export report"
           icon="text-box-outline"

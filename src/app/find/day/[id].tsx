@@ -1,0 +1,1 @@
+export { FindFromSlate as default } from '@/screens/find/find-screen';

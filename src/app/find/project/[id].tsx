@@ -1,0 +1,1 @@
+export { FindInProject as default } from '@/screens/find/find-screen';
