@@ -1,7 +1,7 @@
 // Simulated cameras write real cards while a logger makes the mistakes that nobody notices on set.
 import { cardFiles, clipFiles, LIST_FORMS, MAKERS, nameOf } from '@testing/cards';
 import { Device } from '@testing/device';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { suggestTake } from '@/domain/cards/added-takes';
 import { readFolder, readListing } from '@/domain/cards/card-listing';
