@@ -31,6 +31,7 @@ test('finds a stray roll, previews the shift, and applies it as one Undo', async
     summary.getByRole('listitem', { name: 'Next file, from A_0001C004 to A_0001C005' }),
   ).toBeVisible();
   await app.tap('Apply');
+  await expect(app.toast).toContainText('3 clips match, 2 takes shifted, next file A_0001C005');
   await app.expectRows(['1 T3 CIRCLE A_0001C004', '1 T2 GOOD A_0001C003', '1 T1 BAD A_0001C001']);
   await app.expectSlate({ file: 'A_0001C005' });
 
@@ -92,6 +93,22 @@ test('asks which camera, takes out a take with no file, and changes nothing befo
   await expect(app.shown('slate-file')).toHaveText(['C0004', 'C0003']);
   await expect(app.row('1 T3 CIRCLE C0003 C0002')).toBeVisible();
   await expect(app.row('1 T1 BAD C0001')).toBeVisible();
+});
+
+test('takes a long paste without showing it, and refuses one past the limit', async ({ app, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const paste = async (lines) => {
+    const names = Array.from({ length: lines }, (_, index) => `Clip${100_000 + index}.mov`);
+    await app.page.evaluate((text) => navigator.clipboard.writeText(text), names.join('\n'));
+    await app.field('Files on the card').press('ControlOrMeta+V');
+  };
+  await app.startShoot();
+  await app.tap('Day menu', 'Check card');
+  await paste(20_000);
+  await expect(app.shown('card-summary')).toContainText('20000 clips, Clip100000 to Clip119999');
+  await expect(app.field('Files on the card')).toHaveValue('');
+  await paste(20_001);
+  await expect(app.shown('card-summary')).toContainText('over 20,000 lines');
 });
 
 test('the counter editor takes a list, keeps a clip number, and the slate rolls over', async ({ app }) => {

@@ -1,6 +1,6 @@
 import { cardFiles, LIST_FORMS, MAKERS } from '../../testing/cards';
 
-/** From the slate of a day with no takes, and back to it. The day ends with five takes on camera A. */
+/** From the slate of a day with no takes, and back to it. */
 export async function tourCheckCard(app, visit) {
   const paste = (maker, numbers) =>
     app.fill({ 'Files on the card': LIST_FORMS.names(cardFiles(MAKERS[maker], 1, numbers)) });
@@ -24,4 +24,5 @@ export async function tourCheckCard(app, visit) {
   await app.tap('Add a take for one', 'A_0001C002');
   await visit('added take');
   await app.tap('Save', 'Apply');
+  await app.button('Good').waitFor();
 }

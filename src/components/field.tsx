@@ -3,6 +3,7 @@ import '@/platform/silence-fields';
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
+import { useLongPaste } from '@/platform/long-paste';
 import { flushTyping } from '@/store/typing';
 import type { Palette } from '@/theme/colors';
 import { space, TARGET } from '@/theme/metrics';
@@ -15,6 +16,10 @@ import { FieldFrame, useFieldBox } from './field-frame';
 const WRAPPING = { multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmit: true } as const;
 
 const SCROLLING = { autoCorrect: false, spellCheck: false, scrollEnabled: true } as const;
+
+// A longer list is taken whole but not laid out, which would cost more than reading it.
+const LONGEST_SHOWN = 20_000;
+const NOT_SHOWN = { value: '', placeholder: 'A long list is pasted' };
 
 // No maxLength anywhere: it would cut pasted text without a word.
 const KINDS = {
@@ -73,6 +78,13 @@ export function Field({
   const [focused, setFocused] = useState(false);
   const traits: TextInputProps = KINDS[kind];
 
+  const isLongList = (text: string): boolean => traits.scrollEnabled === true && text.length > LONGEST_SHOWN;
+  useLongPaste(ref, (text) => {
+    if (isLongList(text)) onChangeText(text);
+    return isLongList(text);
+  });
+  const shown = isLongList(input.value) ? { ...input, ...NOT_SHOWN } : input;
+
   const onFocus = (): void => {
     setFocused(true);
     // iOS heeds selectTextOnFocus only for focus(), not for autoFocus or a tap.
@@ -103,9 +115,9 @@ export function Field({
         onSubmitEditing={onSubmitEditing}
         {...selectionColors(palette)}
         {...traits}
-        {...input}
+        {...shown}
         style={[
-          kind === 'words' || kind === 'notes' || input.value === '' ? inputStyles.body : inputStyles.mono,
+          kind === 'words' || kind === 'notes' || shown.value === '' ? inputStyles.body : inputStyles.mono,
           box,
           focused && active,
           styles.input,

@@ -14,7 +14,7 @@ import { Icon } from './icon';
 import { FlatButton } from './row';
 import { noteViewChange } from './stray-taps';
 import { Text } from './text';
-import { dismissToast, isShowing, useToasts, type Toast } from './toast';
+import { dismissToast, isShowing, leaveToastBehind, useToasts, type Toast } from './toast';
 
 const SAVE_FAILED: Toast = {
   message: 'Couldn’t save',
@@ -78,7 +78,7 @@ export function ToastHost(): ReactElement {
   const wide = useIsWide();
   // A toast's action belongs to the screen that showed it.
   const pathname = usePathname();
-  useEffect(() => dismissToast, [pathname]);
+  useEffect(() => leaveToastBehind, [pathname]);
 
   const bottom = insets.bottom + space.s;
   const room = ceiling === undefined ? undefined : ceiling - bottom;

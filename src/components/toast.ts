@@ -36,6 +36,18 @@ export function dismissToast(): void {
   useToasts.setState({ toast: undefined });
 }
 
+let carried: Toast | undefined;
+
+/** Keeps the toast that is showing through the next change of screen, for an action that closes its screen. */
+export function carryToast(): void {
+  carried = useToasts.getState().toast;
+}
+
+export function leaveToastBehind(): void {
+  if (!isShowing(carried)) dismissToast();
+  carried = undefined;
+}
+
 /** Replaces the toast that is showing. */
 export function showToast(toast: Toast): Toast {
   clearTimeout(timer);

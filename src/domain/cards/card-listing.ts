@@ -196,11 +196,6 @@ export function listingLines(text: string): string[] | { refusal: string } {
     : lines;
 }
 
-/** What a field keeps of a pasted list. Laying out one that is past the limits would hold up its refusal. */
-export function shownListing(text: string): string {
-  return 'refusal' in listingLines(text) ? '' : text;
-}
-
 export function readListing(text: string): ListingResult {
   const lines = listingLines(text);
   return 'refusal' in lines ? lines : sortIntoClips(listFiles(lines));

@@ -9,10 +9,11 @@ import { dayRoute, goBack, useRouteId } from '@/components/navigation';
 import { Screen } from '@/components/screen';
 import { ScrollArea } from '@/components/scroll-area';
 import { useViewChange } from '@/components/stray-taps';
-import { showToast } from '@/components/toast';
+import { carryToast, showToast } from '@/components/toast';
 import { Waiting } from '@/components/waiting';
 import type { Listing, ListingResult } from '@/domain/cards/card-listing';
 import { checkCards, NO_CHOICES, type CardCheck, type Check } from '@/domain/cards/check';
+import { formatLabel } from '@/domain/cards/file-label';
 import { counted } from '@/domain/records/wording';
 import type { Slate } from '@/domain/slate/slate';
 import { useLoadedProject, useLogbook, useSlate } from '@/store/hooks';
@@ -32,8 +33,16 @@ const QUESTIONS_SHOWN = 20;
 
 function applied({ cards }: Check): string {
   const matches = cards.reduce((sum, card) => sum + card.matches.length, 0);
-  const shifted = cards.flatMap(({ lineup }) => lineup.shift.moves).filter(({ clip }) => clip).length;
-  return matching(matches) + (shifted > 0 ? `, ${counted(shifted, 'take')} shifted` : '');
+  const moves = cards.flatMap(({ lineup }) => lineup.shift.moves);
+  const shifted = moves.filter(({ clip }) => clip).length;
+  const next = new Set(moves.flatMap(({ clip, to }) => (clip ? [] : formatLabel(to))));
+  return [
+    matching(matches),
+    shifted > 0 && `${counted(shifted, 'take')} shifted`,
+    next.size > 0 && `next file ${some([...next])}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** What the list has that the check could not use. */
@@ -83,6 +92,7 @@ function CheckCard({ slate }: { slate: Slate }): ReactElement {
     await actWithUndo(dayId, applyCheck(listing, choices), applied(check));
     if (logbook().state.version === version)
       showToast({ message: applied(check), detail: 'Nothing has changed.' });
+    carryToast();
     leave();
   };
   const propsOf = (card: CardCheck): CardProps => ({

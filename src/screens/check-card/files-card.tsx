@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/card';
 import { Field } from '@/components/field';
 import { Chevron, Row } from '@/components/row';
-import { readFolder, readListing, shownListing, type ListingResult } from '@/domain/cards/card-listing';
+import { readFolder, readListing, type ListingResult } from '@/domain/cards/card-listing';
 import { counted } from '@/domain/records/wording';
 import { pickFolder } from '@/platform/folder';
 
@@ -19,7 +19,7 @@ export function FilesCard({
   const [folder, setFolder] = useState<string>();
 
   const type = (typed: string): void => {
-    setText(shownListing(typed));
+    setText(typed);
     setFolder(undefined);
     onListing(typed.trim() === '' ? undefined : readListing(typed));
   };

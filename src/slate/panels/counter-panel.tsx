@@ -9,7 +9,6 @@ import { FormField, useAutosaveForm } from '@/components/form';
 import { Panel } from '@/components/panel';
 import { Chevron, Row } from '@/components/row';
 import { readCardFile, type CardReading } from '@/domain/cards/camera-file-names';
-import { shownListing } from '@/domain/cards/card-listing';
 import { FIRST_FILE, formatLabel, stepFile } from '@/domain/cards/file-label';
 import { looksCutShort } from '@/domain/cards/whole-name';
 import { counterForm } from '@/domain/records/forms';
@@ -50,7 +49,7 @@ export function CounterPanel({ slate, camera, onClose }: SlatePanelProps & { cam
     const typed = name.trim() === '' ? undefined : readCardFile(name, known);
     const next = typed && 'next' in typed && !faultIn(name, typed) ? typed.next : undefined;
     saveOnCommit(lastFileOwner, () => next && saveCounter(next));
-    setLastFile(shownListing(name));
+    setLastFile(name);
     setReading(typed);
     form.show(asTexts(next ?? live));
   };
@@ -104,9 +103,8 @@ export function CounterPanel({ slate, camera, onClose }: SlatePanelProps & { cam
         {reel && count.number !== reel.number && (
           <Row
             title="Keep the clip number"
-            detail="On a new card"
+            detail={`New card from ${formatLabel({ ...reel, number: count.number })}`}
             icon="sd"
-            file={formatLabel({ ...reel, number: count.number })}
             onPress={() => start({ ...reel, number: count.number })}
           />
         )}
