@@ -53,15 +53,12 @@ function shownClip({ id, scene, shot, takeNumber, rating, camera, fileLabel, car
   return { id, scene, shot: shot || '', takeNumber, rating, camera, fileLabel, card, notes, loggedAt };
 }
 
-/** Each project as its screens show it. One that was merged away and has no days is left out. */
-async function shown(device, more = () => ({})) {
+/** Each project as its screens show it. */
+async function shown(device, more = () => ({}), listed = device.book.state.projects) {
   await device.clips();
-  const { projects, days, logs } = device.book.state;
-  const isShell = ({ id }) =>
-    daysOf(days, id).length === 0 && projects.some(({ aliases }) => aliases.includes(id));
+  const { days, logs } = device.book.state;
   return sorted(
-    projects
-      .filter((project) => !isShell(project))
+    listed
       .map(({ id, name, director, descriptions }) => ({
         name,
         director,
@@ -73,6 +70,13 @@ async function shown(device, more = () => ({})) {
         })),
       })),
   );
+}
+
+/** A file deletes no project, so one that was merged away elsewhere stays, with no days. */
+function settledProjects(device) {
+  const { projects, days } = device.book.state;
+  const isMergedAway = ({ id }) => daysOf(days, id).length === 0 && projects.some(({ aliases }) => aliases.includes(id));
+  return shown(device, undefined, projects.filter((project) => !isMergedAway(project)));
 }
 
 /** What a day has of its own, and does not only follow. */
@@ -192,8 +196,8 @@ test(
 
           for (const device of crew.devices) await device.restart();
           const [first, ...others] = crew.devices;
-          const expected = await shown(first);
-          for (const device of others) expect(await shown(device)).toEqual(expected);
+          const expected = await settledProjects(first);
+          for (const device of others) expect(await settledProjects(device)).toEqual(expected);
           const clips = expected.flatMap(({ days }) => days.flatMap(({ takes }) => takes.flat()));
           expectNothingLostOrBack(crew, new Map(clips.map((clip) => [clip.id, clip])));
           expect(

@@ -138,7 +138,7 @@ export function mergeDay(ours: Day, arriving: ArrivingDay, clips: DayClips, auth
     ...arriving.clips.map((clip) => clip.record.id),
     ...record.tombstones.map(({ id }) => id),
   ]);
-  const keepsSlate = clips.before.some(({ id }) => !sentIds.has(id));
+  const keepsSlate = clips.after.some(({ id }) => !sentIds.has(id));
   const keep = keepsSlate ? ['position', 'nextNote'] : [];
   const { record: day, clashes } = mergeRecord(
     DAY_FIELDS,
