@@ -58,25 +58,29 @@ async function shown(device, more = () => ({}), listed = device.book.state.proje
   await device.clips();
   const { days, logs } = device.book.state;
   return sorted(
-    listed
-      .map(({ id, name, director, descriptions }) => ({
-        name,
-        director,
-        descriptions: sorted(descriptions.filter(({ text }) => text)),
-        days: daysOf(days, id).map((day) => ({
-          name: `${day.date} ${dayName(day)} ${day.unit ?? ''}`,
-          takes: logs.get(day.id).takes.map(({ clips }) => clips.map(shownClip)),
-          ...more(day, stateOf(day, daysOf(days, id))),
-        })),
+    listed.map(({ id, name, director, descriptions }) => ({
+      name,
+      director,
+      descriptions: sorted(descriptions.filter(({ text }) => text)),
+      days: daysOf(days, id).map((day) => ({
+        name: `${day.date} ${dayName(day)} ${day.unit ?? ''}`,
+        takes: logs.get(day.id).takes.map(({ clips }) => clips.map(shownClip)),
+        ...more(day, stateOf(day, daysOf(days, id))),
       })),
+    })),
   );
 }
 
 /** A file deletes no project, so one that was merged away elsewhere stays, with no days. */
 function settledProjects(device) {
   const { projects, days } = device.book.state;
-  const isMergedAway = ({ id }) => daysOf(days, id).length === 0 && projects.some(({ aliases }) => aliases.includes(id));
-  return shown(device, undefined, projects.filter((project) => !isMergedAway(project)));
+  const isMergedAway = ({ id }) =>
+    daysOf(days, id).length === 0 && projects.some(({ aliases }) => aliases.includes(id));
+  return shown(
+    device,
+    undefined,
+    projects.filter((project) => !isMergedAway(project)),
+  );
 }
 
 /** What a day has of its own, and does not only follow. */
@@ -101,7 +105,8 @@ async function receive(crew, device, file, choices = {}) {
   if (changesNothing(summary)) expect(await shown(device)).toEqual(before);
 
   const words = [...review.effects, ...review.days.flatMap(({ effects }) => effects)].join('\n');
-  const isNamed = (clip) => words.includes(takeName(clip)) || / \d+ more/.test(words);
+  const isNamed = (clip) =>
+    words.includes(takeName(clip)) || words.includes(`removes ${clip.fileLabel}`) || / \d+ more/.test(words);
   for (const clip of await device.clips()) {
     const [was, now] = [clipsBefore.get(clip.id), clip.removedAt ? undefined : shownClip(clip)];
     if (JSON.stringify(was) !== JSON.stringify(now))

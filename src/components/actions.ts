@@ -8,14 +8,21 @@ import type { Rating } from '@/domain/records/schemas';
 import { announce } from '@/platform/announce';
 import { feelRating } from '@/platform/haptics';
 import { logbook } from '@/store/launch';
+import { OverLimit } from '@/store/limits';
 import { flushTyping } from '@/store/typing';
 
 import { withProgress } from './dialog';
 import { dismissToast, isShowing, showToast, type Toast } from './toast';
 
+/** Says which limit refused a change. Any other error is thrown on. */
+export function reportOverLimit(error: unknown): undefined {
+  if (!(error instanceof OverLimit)) throw error;
+  reportUnchanged(error);
+}
+
 export async function act(dayId: string, command: Command, form?: object): Promise<Done | undefined> {
   flushTyping();
-  const done = await perform(logbook(), dayId, command, form);
+  const done = await perform(logbook(), dayId, command, form).catch(reportOverLimit);
   if (done?.spoken) announce(done.spoken);
   return done;
 }
@@ -66,7 +73,7 @@ function reportUnchanged(error: unknown): void {
   showToast({
     isError: true,
     message: 'Couldn’t save. Nothing has changed.',
-    detail: 'Free some storage, then try again.',
+    detail: error instanceof OverLimit ? error.message : 'Free some storage, then try again.',
   });
 }
 

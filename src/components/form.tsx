@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import { flushTyping, saveAfterPause } from '@/store/typing';
 
 import { DateField } from './date-field';
+import { reportOverLimit } from './actions';
 import { confirm } from './dialog';
 import { Field, type FieldProps } from './field';
 
@@ -55,7 +56,7 @@ export function useCreateForm<Schema extends FormSchema>(
         created.current = true;
         create(schema.parse(texts));
         onClose();
-      })(),
+      })().catch(reportOverLimit),
     cancel: async () => {
       const typed = Object.entries<string>(initial).some(([name, text]) => getValues(name) !== text);
       if (!typed || (await confirmDiscard('It has not been saved.'))) onClose();

@@ -33,6 +33,9 @@ const JSON_COLUMNS = new Set([
 ]);
 const BOOLEAN_COLUMNS = new Set(['autofillEnabled', 'hapticsEnabled', 'followsSetup', 'followsCameras']);
 
+// The offset keeps SQLite from inlining this, which would parse each row again for every column.
+const PARSED_ROWS = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
+
 function table<T>(
   name: string,
   shape: Record<keyof T & string, unknown>,
@@ -49,7 +52,7 @@ function table<T>(
   };
   return {
     upsert: `INSERT INTO ${name} (${columns.join()})
-      SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+      SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM ${PARSED_ROWS} WHERE true
       ON CONFLICT (id) DO UPDATE SET ${columns
         .filter((column) => column !== 'id')
         .map((column) => `${column} = excluded.${column}`)

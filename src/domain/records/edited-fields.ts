@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { cameraKey, sortCounters } from '../cards/counters';
+import { sameValue } from './change';
 import { descriptionKey } from './descriptions';
 import {
   CLIP_EDITS,
@@ -21,6 +22,8 @@ export type Values = ReadonlyMap<string, unknown>;
 
 export interface Fields<T> {
   valuesOf(record: T): Values;
+  /** The names of the fields of `after` that `before` lacks, or has another value for. */
+  changed(before: T, after: T): string[];
   /** Sets the fields given, and leaves the rest. */
   withValues(record: T, values: Values): T;
   schemaOf(name: string): z.ZodType;
@@ -35,7 +38,9 @@ interface List<T, Item> {
 }
 
 function pick(source: unknown, keys: readonly string[]): Record<string, unknown> {
-  return Object.fromEntries(keys.map((key) => [key, (source as Record<string, unknown>)[key]]));
+  const picked: Record<string, unknown> = {};
+  for (const key of keys) picked[key] = (source as Record<string, unknown>)[key];
+  return picked;
 }
 
 /** The value of a group of one key is that key's, and of a larger group an object of its keys. */
@@ -53,6 +58,19 @@ function fields<T, Item>(
       for (const [name, keys] of keysOf) values.set(name, keys[1] ? pick(record, keys) : record[keys[0]!]);
       list?.itemsOf(record).forEach((item) => values.set(list.nameOf(item), pick(item, itemKeys)));
       return values;
+    },
+    changed(before, after) {
+      const names: string[] = [];
+      for (const [name, keys] of keysOf)
+        if (!keys.every((key) => sameValue(before[key], after[key]))) names.push(name);
+      if (!list || list.itemsOf(before) === list.itemsOf(after)) return names;
+      const earlier = new Map(list.itemsOf(before).map((item) => [list.nameOf(item), item]));
+      for (const item of list.itemsOf(after)) {
+        const was = earlier.get(list.nameOf(item));
+        if (was !== item && !(was && sameValue(pick(was, itemKeys), pick(item, itemKeys))))
+          names.push(list.nameOf(item));
+      }
+      return names;
     },
     withValues(record, values) {
       const next = { ...record } as T & object;

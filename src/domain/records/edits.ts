@@ -52,17 +52,9 @@ export function withEdits<T extends Stamped>(
   return { ...record, edits };
 }
 
-export function changedFields<T>(fields: Fields<T>, before: T, after: T): string[] {
-  if (before === after) return [];
-  const was = fields.valuesOf(before);
-  return [...fields.valuesOf(after)].flatMap(([name, value]) =>
-    sameValue(was.get(name), value) ? [] : [name],
-  );
-}
-
 /** `next`, with an edit of each field in which it differs from `held`. */
 export function amended<T extends Stamped>(fields: Fields<T>, held: T, next: T, author: Author): T {
-  return withEdits(next, changedFields(fields, held, next), author);
+  return withEdits(next, fields.changed(held, next), author);
 }
 
 function stampAll<T extends Stamped>(
@@ -76,7 +68,7 @@ function stampAll<T extends Stamped>(
     const held = find(record.id);
     if (!held) return [record];
     const next = { ...record, edits: held.edits, updatedAt: held.updatedAt };
-    const changed = changedFields(fields, held, next);
+    const changed = fields.changed(held, next);
     if (changed.length === 0) {
       return (Object.keys(held) as (keyof T)[]).every((key) => sameValue(held[key], next[key])) ? [] : [next];
     }

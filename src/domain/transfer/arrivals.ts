@@ -74,12 +74,13 @@ function completeClips(day: FileDay, camera: string, dayPlace: string): Arrival<
       loggedAt,
       updatedAt: sent.updatedAt ?? OLDEST,
     };
-    record.edits = sent.edits
-      ? readEdits(CLIP_FIELDS, record, sent.edits, `${dayPlace}, take entry ${index + 1}`)
-      : clipEditsWithoutDevices(sent, record);
+    record.edits =
+      sent.edits && sent.editedAt
+        ? readEdits(CLIP_FIELDS, record, sent.edits, `${dayPlace}, take entry ${index + 1}`, sent.editedAt)
+        : clipEditsWithoutDevices(sent, record);
     // A clip that was never edited has no edits to list, so its day says which release wrote it.
-    const isWhole = sent.edits || (day.edits && sent.editedAt && !record.edits.removedAt);
-    const history = isWhole ? 'whole' : sent.editedAt ? 'times' : 'none';
+    const isWhole = sent.edits || (day.edits && !record.edits.removedAt);
+    const history = !sent.editedAt ? 'none' : isWhole ? 'whole' : 'times';
     return { record, history, states: (field) => field === 'removedAt' || gives(sent, field) };
   });
 }

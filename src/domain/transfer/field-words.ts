@@ -1,6 +1,6 @@
 // How the review names a field, its values, and what a merge does to it.
 import type { Fields } from '../records/edited-fields';
-import { changedFields } from '../records/edits';
+
 import { cutTo } from '../records/fields';
 import type { Clip, Description, Rating } from '../records/schemas';
 import { dateName, RATING_NAMES, setupName } from '../records/wording';
@@ -68,7 +68,7 @@ export function changeWords<T>(
   after: T,
   clashes: readonly Clash[] = [],
 ): string[] {
-  const changed = changedFields(fields, before, after);
+  const changed = fields.changed(before, after);
   if (changed.length === 0) return [];
   const [was, now] = [fields.valuesOf(before), fields.valuesOf(after)];
   const clashing = new Set(clashes.map(({ field }) => field));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS, trimmed, verbatim } from '../records/fields';
 import {
+  CLIP_EDITS,
   clipSchema,
   counterSchema,
   daySchema,
@@ -19,9 +20,12 @@ export const EXTENSION = '.takelog';
 export const MEDIA_TYPE = 'application/octet-stream';
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 
+// Nearly every time in a file is, and converting one is the slowest part of reading a take.
+const AS_STORED = /^2.{18}\.\d{3}Z$/;
+
 const moment = z.iso
   .datetime({ offset: true, error: 'Must be a time with its zone, such as 2025-03-04T10:00:00Z' })
-  .transform((iso) => toStamp(Date.parse(iso)));
+  .transform((iso) => (AS_STORED.test(iso) ? iso : toStamp(Date.parse(iso))));
 
 type Optional<Shape extends Record<string, z.ZodType>> = {
   [Key in keyof Shape]: z.ZodOptional<z.ZodNullable<Shape[Key]>>;
@@ -53,19 +57,6 @@ const editsByField = z.custom<Record<string, unknown>>(
 export const fileEditsSchema = list
   .refine(({ length }) => length <= LIMITS.devices, `Must come from at most ${LIMITS.devices} devices`)
   .pipe(z.array(z.object({ ...editSchema.shape, replaced: z.boolean().nullish() }, 'Must be an object')));
-
-/** The fields that the first release gives an edit time. */
-export const TIMED_CLIP_FIELDS = [
-  'scene',
-  'shot',
-  'takeNumber',
-  'rating',
-  'camera',
-  'fileLabel',
-  'notes',
-  'loggedByName',
-  'loggedByPosition',
-] as const;
 
 export const fileDescriptionSchema = z.object(descriptionSchema.shape, 'Must be an object');
 
@@ -128,7 +119,7 @@ export const fileTakeSchema = z.object(
       notes: verbatim(LIMITS.notes),
       wholeNotes: clipSchema.shape.notes,
       edits: editsByField,
-      editedAt: editTimes(TIMED_CLIP_FIELDS),
+      editedAt: editTimes(CLIP_EDITS),
       loggedAt: moment,
       updatedAt: moment,
     }),

@@ -119,6 +119,7 @@ function clipName({ fileLabel, camera }: Clip): string {
 function clipWords(clip: Clip, { plan, before }: Comparison): string[] {
   const was = before.standing(clip.id);
   if (!was) return [`adds ${clipName(clip)}`];
+  if (was === clip) return [];
   const from = was.dayId === clip.dayId ? undefined : before.days.get(was.dayId);
   return [
     ...(from ? [`moves here from ${dayName(from)}`] : []),
@@ -141,6 +142,10 @@ function takeEffects(dayId: string, comparison: Comparison): { takes: TakeCounts
     earlier.map(({ clips }) => [clips.find((clip) => !isGone(clip))?.id, clips.filter(isGone)]),
   );
 
+  const losesClash = (clip: Clip): boolean =>
+    plan.clashes.clips.has(clip.id) &&
+    changeWords(CLIP_FIELDS, before.standing(clip.id) ?? clip, clip).length > 0;
+
   const added: Take[] = [];
   const changes: string[] = [];
   const clashes: string[] = [];
@@ -159,8 +164,7 @@ function takeEffects(dayId: string, comparison: Comparison): { takes: TakeCounts
       ...clipWords(clip, comparison),
       ...(lost.get(clip.id) ?? []).map((gone) => `removes ${clipName(gone)}`),
     ]);
-    const losesClash = (clip: Clip): boolean =>
-      changeWords(CLIP_FIELDS, before.standing(clip.id) ?? clip, clip).length > 0;
+
     if (words.length > 0 || take.clips.some(losesClash)) changed++;
     if (words.length > 0) changes.push(`${takeName(take)}: ${[...new Set(words)].join(', ')}`);
   }

@@ -98,13 +98,14 @@ function pairingsById(
     return [...groupBy(links, ({ candidate }) => candidate.ids[0]!)].map(([ownId, common]): Pairing => {
       const { candidate } = common[0]!;
       const { day } = candidate;
-      const clips = shared.get(arriving)?.get(candidate)?.clips ?? 0;
+      const { clips = 0, unmoved = 0 } = shared.get(arriving)?.get(candidate) ?? {};
       const leadsNowhereElse = common.some(
         ({ id }) => here.get(id)?.length === 1 && inFile.get(id)?.length === 1,
       );
       // A file that has not heard of a copy comes from where the copy did.
       const isUnheardOfCopy = !inFile.has(ownId);
       const strength = [
+        unmoved > 0,
         leadsNowhereElse,
         clips > 0,
         day !== undefined && unitKey(day) === unitKey(arriving.record),

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import type { Fields } from '../records/edited-fields';
 import { inDeviceOrder, UNKNOWN_DEVICE, type Stamped } from '../records/edits';
+import { idField } from '../records/fields';
 import type { Edit } from '../records/schemas';
 import { fileEditsSchema } from './file-schema';
 import { check } from './read-file';
@@ -21,16 +22,25 @@ export function readFieldEdits(sent: unknown, valueSchema: z.ZodType, place: str
   return standing > 0 ? inDeviceOrder(edits) : [];
 }
 
+/** A field's only edit can be just its device, with its time in `times`. */
 export function readEdits<T>(
   fields: Fields<T>,
   record: T,
   sent: Record<string, unknown>,
   place: string,
+  times: Partial<Record<string, string | null>> = {},
 ): Edits {
   const edits: Edits = {};
   for (const field of fields.valuesOf(record).keys()) {
-    if (sent[field] == null) continue;
-    const read = readFieldEdits(sent[field], fields.schemaOf(field), `${place}, edits of ${field}`);
+    const [listed, time] = [sent[field], times[field]];
+    if (listed == null) continue;
+    const where = `${place}, edits of ${field}`;
+    const read =
+      typeof listed !== 'string'
+        ? readFieldEdits(listed, fields.schemaOf(field), where)
+        : time
+          ? [{ by: check(idField, listed, where), at: Date.parse(time) }]
+          : [];
     if (read.length > 0) edits[field] = read;
   }
   return edits;

@@ -1,16 +1,16 @@
 // The first release must be able to read every file, so what it knows is written as it knows it, and the rest
 // goes in keys that it ignores.
-import { cameraKey } from '../cards/counters';
+import { cameraKey, type CardFile } from '../cards/counters';
 import { countOf, readLabel } from '../cards/file-label';
 import { counterField } from '../records/edited-fields';
 import { lastEditAt, type Author, type Stamped } from '../records/edits';
 import { cutTo, LIMITS } from '../records/fields';
 import { oldestFirst } from '../records/order';
 import { tombstonesOf } from '../records/removals';
-import type { Clip, Counter, Day, FileCount, Project } from '../records/schemas';
+import type { Clip, Day, FileCount, Project } from '../records/schemas';
 import { toStamp } from '../records/stamps';
 import { camerasOf, type SlateState } from '../slate/following';
-import { FORMAT_VERSION, TIMED_CLIP_FIELDS } from './file-schema';
+import { FORMAT_VERSION } from './file-schema';
 
 export interface OutgoingDay {
   day: Day;
@@ -33,7 +33,7 @@ function editTime(record: Stamped, ...fields: string[]): string | undefined {
 function clipEntry(clip: Clip, dayCount: FileCount): object {
   const { id, dayId, scene, takeNumber, rating, camera, fileLabel, card, loggedAt, updatedAt } = clip;
   const notes = cutTo(clip.notes, LIMITS.notes);
-  const isEdited = Object.keys(clip.edits).length > 0;
+  const edited = Object.entries(clip.edits);
   // A reader splits most labels rightly by itself.
   const read = readLabel(fileLabel, dayCount);
   const parts =
@@ -58,28 +58,36 @@ function clipEntry(clip: Clip, dayCount: FileCount): object {
     loggedByPosition: clip.loggedByPosition ?? undefined,
     place: clip.place === Date.parse(loggedAt) ? undefined : clip.place,
     zone: clip.zone ?? undefined,
-    edits: isEdited ? clip.edits : undefined,
-    editedAt: isEdited
-      ? Object.fromEntries(TIMED_CLIP_FIELDS.map((field) => [field, editTime(clip, field)]))
-      : {},
+    // A field's only edit is written as its device, since `editedAt` has its time.
+    edits:
+      edited.length > 0
+        ? Object.fromEntries(
+            edited.map(([field, edits]) => [field, edits.length === 1 ? edits[0]?.by : edits]),
+          )
+        : undefined,
+    editedAt: Object.fromEntries(edited.map(([field]) => [field, toStamp(lastEditAt(clip, field))])),
     loggedAt,
     updatedAt,
   };
 }
 
 /** A day that travels alone has no earlier day to follow there, so it proposes what it shows here. */
-function proposalsOf({ day, state }: OutgoingDay, isAlone: boolean): Counter[] {
-  const proposals = new Map<string, Counter>();
-  for (const { camera, file } of isAlone ? state.lines : []) {
-    const { prefix, number, padding, card } = file;
-    proposals.set(cameraKey(camera), { prefix, number, padding, camera, card, standing: 'proposed' });
-  }
+function proposalsOf({ day, state }: OutgoingDay, isAlone: boolean): object[] {
+  const proposals = new Map<string, CardFile & { camera: string }>();
+  for (const { camera, file } of isAlone ? state.lines : [])
+    proposals.set(cameraKey(camera), { ...file, camera });
   for (const counter of day.counters) {
     const key = cameraKey(counter.camera);
     if (counter.standing !== 'proposed') proposals.delete(key);
     else if (!proposals.has(key)) proposals.set(key, counter);
   }
-  return [...proposals.values()];
+  return [...proposals.values()].map(({ prefix, number, padding, camera, card }) => ({
+    prefix,
+    number,
+    padding,
+    camera,
+    card,
+  }));
 }
 
 function dayEntry(outgoing: OutgoingDay, isAlone: boolean): object {
@@ -108,12 +116,12 @@ function dayEntry(outgoing: OutgoingDay, isAlone: boolean): object {
     fileNextNumber: file.number,
     filePadding: file.padding,
     cameras: isAlone && followsCameras ? camerasOf(state.lines) : day.cameras,
-    followsCameras,
+    followsCameras: followsCameras || undefined,
     counters,
     proposals: unlessEmpty(
       proposalsOf(outgoing, isAlone).slice(0, Math.max(LIMITS.camerasADay - counters.length, 0)),
     ),
-    nextNote,
+    nextNote: nextNote || undefined,
     aliases: unlessEmpty(day.aliases),
     edits,
     editedAt: {

@@ -1,4 +1,5 @@
 import { startToday } from '@/commands/days';
+import { reportOverLimit } from '@/components/actions';
 import type { Day } from '@/domain/records/schemas';
 import { dayName } from '@/domain/records/wording';
 import { todayAfter } from '@/domain/slate/today';
@@ -12,7 +13,11 @@ export function todayTitle(wrapped: Day, days: readonly Day[], now: number): str
 
 /** Today's day, added if there is none, and loaded. */
 export async function loadToday(wrapped: Day): Promise<Day | undefined> {
-  const today = startToday(logbook(), wrapped);
-  if (today) await logbook().loadDays([today.id]);
-  return today;
+  try {
+    const today = startToday(logbook(), wrapped);
+    if (today) await logbook().loadDays([today.id]);
+    return today;
+  } catch (error) {
+    return reportOverLimit(error);
+  }
 }
