@@ -36,9 +36,9 @@ export function assertWithinLimits(
     );
   }
   const changed = new Map(change.days?.map((day) => [day.id, day]));
-  for (const [id, log] of logs) {
+  for (const id of new Set([...changed.keys(), ...logs.keys()])) {
     const was = library.days.get(id);
-    const count = clipCount(changed.get(id) ?? was, log);
+    const count = clipCount(changed.get(id) ?? was, logs.get(id) ?? library.logs.get(id));
     if (count <= LIMITS.clipsADay) continue;
     hold(
       count,
