@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { KeyboardAwareScrollView } from '@/platform/keyboard';
 import { space, TARGET } from '@/theme/metrics';
 
 import { ToastClearance } from './toast-host';

@@ -1,9 +1,9 @@
 import { usePathname } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardStickyView } from '@/platform/keyboard';
 import { useLogbook } from '@/store/hooks';
 import { logbook } from '@/store/launch';
 import { useIsLargeText, useIsWide } from '@/theme/layout';

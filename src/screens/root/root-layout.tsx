@@ -4,7 +4,6 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { DialogHost } from '@/components/dialog';
 import { ICON_FONT } from '@/components/icon';
@@ -14,6 +13,7 @@ import { Waiting } from '@/components/waiting';
 import { deleteOldExports } from '@/platform/file-copies';
 import { files } from '@/platform/files';
 import { onForegroundChange } from '@/platform/foreground';
+import { KeyboardProvider } from '@/platform/keyboard';
 import { guardLeaving } from '@/platform/leave-guard';
 import { swipeBackOptions } from '@/platform/swipe-back';
 import { useLogbook } from '@/store/hooks';
