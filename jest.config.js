@@ -6,13 +6,15 @@ const moduleNameMapper = {
   '^expo-crypto$': '<rootDir>/testing/crypto.ts',
 };
 
+const resolver = '<rootDir>/testing/resolver.js';
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.tsx'],
   moduleNameMapper,
-  resolver: 'react-native-worklets/jest/resolver.js',
+  resolver,
   globalSetup: '<rootDir>/scripts/collect-licences.ts',
   setupFilesAfterEnv: ['<rootDir>/testing/phone-setup.tsx'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@shopify|')),
@@ -27,6 +29,7 @@ module.exports = {
       roots: ['<rootDir>/src', '<rootDir>/plugins', '<rootDir>/testing'],
       testMatch: ['**/*.test.ts'],
       moduleNameMapper,
+      resolver,
     },
     phone('ios'),
     phone('android'),
