@@ -110,6 +110,8 @@ test('reading, importing and exporting show progress until they end', async ({ a
   await app.button('Menu').waitFor();
   await showsProgress('Reading the file', () => app.pick(shootFile({ name: 'Feature', days: [5], seed: 3 })));
   await showsProgress('Importing', () => app.tap('Apply'));
-  await app.tap('Done', 'Feature', 'Export report');
-  await showsProgress('Preparing the file', () => app.tap('Share'));
+  await app.tap('Done');
+  await app.restart();
+  await app.tap('Feature');
+  await showsProgress('Preparing the file', () => app.tap('Export project file', 'Share'));
 });

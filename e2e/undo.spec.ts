@@ -96,17 +96,23 @@ test('Discard puts back a take number, a scene and a day number that were saved 
 });
 
 test('a whole last file is kept however the panel is left, and anything else asks', async ({ app, page }) => {
-  for (const typed of ['A001C04', 'A001', 'MEDIAPRO.XML']) {
+  const ways = {
+    A001C04: () => page.goBack(),
+    A001: () => page.keyboard.press('Escape'),
+    'MEDIAPRO.XML': () => app.touch('Done'),
+  };
+  for (const [typed, leave] of Object.entries(ways)) {
     await app.touch('Next file');
     await app.fill({ 'Last file on the card': typed });
-    await page.keyboard.press('Escape');
+    await leave();
     await expect(page.getByRole('alertdialog')).toContainText('Last file on the card');
     await app.confirm('Discard');
     await app.expectSlate({ file: 'A001C043' });
   }
   await app.touch('Next file');
   await app.fill({ 'Last file on the card': 'A001C050' });
-  await page.keyboard.press('Escape');
+  await page.goBack();
+  await app.openDay('Day 1');
   await app.expectSlate({ file: 'A001C051' });
 });
 

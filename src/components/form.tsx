@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useController, useForm, type Control, type Resolver, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { useHeldBrowserBack } from '@/platform/browser-back';
 import { flushTyping, saveAfterPause } from '@/store/typing';
 
 import { DateField } from './date-field';
@@ -47,6 +48,9 @@ export function useCreateForm<Schema extends FormSchema>(
 ): CreateForm<Schema> {
   const { control, getValues, handleSubmit } = useTexts(schema, initial);
   const created = useRef(false);
+  const isTyped = (): boolean =>
+    Object.entries<string>(initial).some(([name, text]) => getValues(name) !== text);
+  useHeldBrowserBack(isTyped);
   return {
     control,
     save: () =>
@@ -58,8 +62,7 @@ export function useCreateForm<Schema extends FormSchema>(
         onClose();
       })().catch(reportOverLimit),
     cancel: async () => {
-      const typed = Object.entries<string>(initial).some(([name, text]) => getValues(name) !== text);
-      if (!typed || (await confirmDiscard('It has not been saved.'))) onClose();
+      if (!isTyped() || (await confirmDiscard('It has not been saved.'))) onClose();
     },
   };
 }
@@ -121,6 +124,7 @@ export function useAutosaveForm<Schema extends FormSchema>(
     const issue = schema.safeParse(getValues()).error?.issues[0];
     return issue && { field: labels.get(String(issue.path[0])) ?? 'One field', message: issue.message };
   };
+  useHeldBrowserBack(() => firstFault() !== undefined);
   const putBack = (): void => {
     reset(opened.current);
     if (!discard) return saveChanged();

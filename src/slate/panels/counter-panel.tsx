@@ -15,6 +15,7 @@ import { counterForm } from '@/domain/records/forms';
 import type { FileCount } from '@/domain/records/schemas';
 import { nextReel } from '@/domain/cards/reels';
 import { lineOf } from '@/domain/slate/slate';
+import { useHeldBrowserBack } from '@/platform/browser-back';
 import { flushTyping, saveOnCommit } from '@/store/typing';
 
 import type { SlatePanelProps } from '../open-panel';
@@ -53,6 +54,7 @@ export function CounterPanel({ slate, camera, onClose }: SlatePanelProps & { cam
     setReading(typed);
     form.show(asTexts(next ?? live));
   };
+  useHeldBrowserBack(() => faultIn(lastFile, reading) !== undefined);
   const finish = (leave: () => void): void => {
     const message = faultIn(lastFile, reading);
     form.finish(leave, message === undefined ? undefined : { field: 'Last file on the card', message });
