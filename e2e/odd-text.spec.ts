@@ -53,7 +53,7 @@ for (const [kind, text] of Object.entries(TEXTS)) {
 
     const report = (await colleague.export('Export report', 'Day 1')).text;
     const lines = report.split('\n').filter(Boolean);
-    expect(lines).toHaveLength(5);
+    expect(lines).toHaveLength(13);
     expect(lines.join('')).not.toMatch(/[\p{Cc}\u2028\u202a-\u202e]/u);
   });
 }

@@ -62,8 +62,10 @@ export function audit() {
     const { data, parentElement } = texts.currentNode;
     if (!data.trim() || !reachable(parentElement) || controls.includes(parentElement)) continue;
     checkContrast(parentElement, getComputedStyle(parentElement).color, data);
-    // A screen's title ends in an ellipsis after two lines.
-    const isTitle = parentElement.matches('h1') && getComputedStyle(parentElement).webkitLineClamp === '2';
+    // A screen's title ends in an ellipsis after two lines. The slate's is whole in the Day menu.
+    const isTitle =
+      parentElement.matches('h1, [aria-label^="Day menu"] *') &&
+      getComputedStyle(parentElement).webkitLineClamp === '2';
     if (!isTitle && isCutOff(texts.currentNode)) faults.push(`“${data}” is cut off`);
   }
   return faults;

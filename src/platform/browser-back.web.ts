@@ -1,24 +1,28 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+
+const forms = new Set<() => boolean>();
+let typedAt: { state: unknown; url: string } | undefined;
+
+// The router sets the address only after a screen has opened, so it is read at each keystroke.
+addEventListener('input', () => (typedAt = { state: history.state, url: location.href }), true);
+
+// Listeners on the window run in the order that they were added, so index.ts loads this before the router.
+addEventListener('popstate', (event) => {
+  if (!typedAt || ![...forms].some((holds) => holds())) return;
+  // The browser has gone back already. The router must not hear of it, and the address is put back.
+  event.stopImmediatePropagation();
+  history.pushState(typedAt.state, '', typedAt.url);
+  document.dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape', cancelable: true }));
+});
 
 /** While a form `holds` text that leaving would lose, the browser's Back button acts as Escape does, and so asks. */
 export function useHeldBrowserBack(holds: () => boolean): void {
   const inFront = useIsFocused();
-  const here = useRef<[state: unknown, url: string]>(undefined);
-  const onPop = useEffectEvent((event: PopStateEvent) => {
-    if (!inFront || !here.current || !holds()) return;
-    // The browser has gone back already. The router must not hear of it, and the address is put back.
-    event.stopImmediatePropagation();
-    history.pushState(here.current[0], '', here.current[1]);
-    document.dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape', cancelable: true }));
-  });
+  const holdsInFront = useEffectEvent(() => inFront && holds());
   useEffect(() => {
-    const listener = (event: PopStateEvent): void => onPop(event);
-    // The address is read at each keystroke, as the router sets it only after a screen has opened.
-    const noteAddress = (): unknown => (here.current = [history.state, location.href]);
-    const listening = new AbortController();
-    addEventListener('input', noteAddress, { capture: true, signal: listening.signal });
-    addEventListener('popstate', listener, { capture: true, signal: listening.signal });
-    return () => listening.abort();
+    const form = (): boolean => holdsInFront();
+    forms.add(form);
+    return () => void forms.delete(form);
   }, []);
 }

@@ -8,11 +8,12 @@ import { Text } from '@/components/text';
 import { setupName, takeName } from '@/domain/records/wording';
 import { useTextScale } from '@/platform/text-scale';
 import { useIsLargeText } from '@/theme/layout';
-import { space } from '@/theme/metrics';
+import { space, TARGET } from '@/theme/metrics';
 import { growthLimit, monoWidth } from '@/theme/type';
 
 const RATING_WIDTH = 88;
-const LEAST_NAME = 84;
+// An average letter of the take's name.
+const NAME_LETTER = 9;
 // An average letter of the small face that says which camera a file is from.
 const SMALL_LETTER = 7.5;
 
@@ -40,9 +41,12 @@ export function useTakeSummary(listed: ListedTake): Summary {
     ({ label, remark }) => monoWidth(label) + (remark ? remark.length * SMALL_LETTER + space.xs : 0),
   );
   const filesWidth = Math.ceil(Math.max(...widths) * scale) + space.xs;
+  // The number may wrap under the setup, but a long setup gets the line to itself.
+  const nameWidth =
+    Math.max(setupName(take.scene, take.shot).length * NAME_LETTER, TARGET + space.xl) * scale;
   const inLine =
     files.every(({ label, remark }) => /^[ -~]*$/.test(label + remark)) &&
-    filesWidth + ratingWidth + 2 * space.l + LEAST_NAME * scale <= width;
+    filesWidth + ratingWidth + 2 * space.l + nameWidth <= width;
   // Large text leaves a name too little room beside the rating, which then drops under it.
   const stacks = largeText && !inLine;
 

@@ -12,14 +12,15 @@ import type { OnOpen, SlatePanelProps } from '../open-panel';
 import { CheckCardRow } from './check-card-row';
 
 export function DayMenu({ slate, onClose, onOpen }: SlatePanelProps & { onOpen: OnOpen }): ReactElement {
-  const { day, state, takes, logs } = slate;
+  const { project, day, state, takes, logs } = slate;
   const totals = totalsOf(takes);
   return (
     <Panel title={[dayName(day), day.unit].filter(Boolean).join(', ')} holds="rows" onClose={onClose}>
       <Card>
         <Row
           testID="totals"
-          title={counted(takes.length, 'take')}
+          title={project.name}
+          detail={counted(takes.length, 'take')}
           value={RATINGS.map((rating) => `${RATING_NAMES[rating]} ${totals[rating]}`).join(', ')}
         />
       </Card>
