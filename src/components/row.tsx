@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Ink } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/layout';
 import { radius, space, TARGET } from '@/theme/metrics';
 
 import { FileLabel } from './file-label';
@@ -21,6 +22,8 @@ interface RowProps extends Omit<TappableProps, 'children' | 'style'> {
   end?: ReactNode;
   /** A second control, beside the row's own. */
   beside?: ReactNode;
+  /** The same in words. With large text it goes under the row, which would otherwise have no room. */
+  action?: FlatButtonProps;
 }
 
 /** Without `onPress` it is plain text. */
@@ -33,8 +36,10 @@ export function Row({
   icon,
   end,
   beside,
+  action,
   ...press
 }: RowProps): ReactElement {
+  const stacked = useIsLargeText() && action !== undefined;
   const content = (
     <>
       {icon && <Icon name={icon} ink={ink} />}
@@ -56,20 +61,21 @@ export function Row({
     </>
   );
   return (
-    <View style={styles.pair}>
+    <View style={stacked ? undefined : styles.pair}>
       {press.onPress ? (
         <Tappable
           aria-label={[title, detail, value, file].filter(Boolean).join(', ')}
           {...press}
-          style={styles.row}>
+          style={[styles.row, !stacked && styles.fill]}>
           {content}
         </Tappable>
       ) : (
-        <View testID={press.testID} style={styles.row}>
+        <View testID={press.testID} style={[styles.row, !stacked && styles.fill]}>
           {content}
         </View>
       )}
       {beside}
+      {action && <FlatButton {...action} />}
     </View>
   );
 }
@@ -119,8 +125,8 @@ export function FlatButton({
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   row: {
-    flex: 1,
     minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',

@@ -20,10 +20,9 @@ import type { OnOpen } from './open-panel';
 const UNDO_WIDTH = 92;
 const CAPTION_LENGTH = 11;
 
-/** The end of a take's name says the most: "…hase / 2 T3". */
+/** The end of a name says the most: "…T3" for a take of a long setup. */
 function shortened(name: string): string {
-  const letters = [...name];
-  return letters.length > CAPTION_LENGTH ? `…${letters.slice(2 - CAPTION_LENGTH).join('')}` : name;
+  return name.length > CAPTION_LENGTH ? `…${name.slice(name.lastIndexOf(' ') + 1)}` : name;
 }
 
 function UndoKey({ dayId }: { dayId: string }): ReactElement {

@@ -7,7 +7,7 @@ import { Card } from '@/components/card';
 import { FormField, useAutosaveForm } from '@/components/form';
 import { useFormGroup, useGroupMember, type FormGroup } from '@/components/form-group';
 import { Panel } from '@/components/panel';
-import { FlatButton, Row } from '@/components/row';
+import { Row } from '@/components/row';
 import { useViewChange } from '@/components/stray-taps';
 import { formatLabel } from '@/domain/cards/file-label';
 import { cameraForm } from '@/domain/records/forms';
@@ -50,10 +50,10 @@ function CameraCard({ slate, opened, steps, group, onRemoved }: CameraCardProps)
       <Row
         title="Next file"
         file={file && formatLabel(file)}
-        beside={
-          slate.state.lines.length > 1 && (
-            <FlatButton name={`Remove, camera ${camera}`} words="Remove" ink="destructive" onPress={remove} />
-          )
+        action={
+          slate.state.lines.length > 1
+            ? { name: `Remove, camera ${camera}`, words: 'Remove', ink: 'destructive', onPress: remove }
+            : undefined
         }
       />
     </Card>

@@ -6,7 +6,7 @@ import { actWithUndo } from '@/components/actions';
 import { CardList } from '@/components/card-list';
 import { Message } from '@/components/message';
 import { Panel } from '@/components/panel';
-import { FlatButton, Row } from '@/components/row';
+import { Row } from '@/components/row';
 import { takeName, timeName } from '@/domain/records/wording';
 import { groupRemoved, labelsOf, type Take } from '@/domain/slate/takes';
 
@@ -30,13 +30,7 @@ export function RemovedPanel({ slate: { day, logs }, onClose }: SlatePanelProps)
               testID="removed-row"
               title={`${takeName(take)} ${take.rating.toUpperCase()}`}
               detail={[[timeName(take), ...labelsOf(take)].join(', '), take.notes].filter(Boolean).join('\n')}
-              beside={
-                <FlatButton
-                  name={`Restore, ${takeName(take)}`}
-                  words="Restore"
-                  onPress={() => restore(take)}
-                />
-              }
+              action={{ name: `Restore, ${takeName(take)}`, words: 'Restore', onPress: () => restore(take) }}
             />
           )}
         />
