@@ -4,7 +4,7 @@ import { applyImport, type Imported } from '@/commands/import';
 import { reverse } from '@/commands/reversal';
 import { withProgress } from '@/components/dialog';
 import { goBack } from '@/components/navigation';
-import { dismissToast, showToast } from '@/components/toast';
+import { carryToast, dismissToast, showToast } from '@/components/toast';
 import type { Choices } from '@/domain/transfer/import-plan';
 import { announce } from '@/platform/announce';
 import { logbook } from '@/store/launch';
@@ -23,8 +23,9 @@ function showFailure(message: string, error: unknown): void {
 function undoImport({ reversal }: Imported): void {
   withProgress('Undoing the import', () => reverse(logbook(), reversal)).then(
     () => {
-      goBack();
       showToast({ message: 'Import undone' });
+      carryToast();
+      goBack();
     },
     (error) => showFailure('Couldn’t undo the import. It still stands.', error),
   );
