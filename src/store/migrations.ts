@@ -3,7 +3,7 @@ import type { Database } from '@/platform/sqlite';
 import { toSchema3 } from './schema-3';
 import { inTransaction } from './transaction';
 
-type Migration = string | ((db: Database) => Promise<void>);
+type Migration = string | ((db: Database, onProgress: (done: number) => void) => Promise<void>);
 
 /** Entry n takes the schema from version n to n + 1. Add to the end; never edit a released entry. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -105,9 +105,10 @@ export const MIGRATIONS: readonly Migration[] = [
 
 export class NewerDatabaseError extends Error {}
 
+/** `onUpgrade` hears how far it is, from 0 to 1. A new database is no upgrade. */
 export async function migrate(
   db: Database,
-  onUpgrade: () => void = () => {},
+  onUpgrade: (done: number) => void = () => {},
   migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<void> {
   const version =
@@ -119,9 +120,12 @@ export async function migrate(
   await db.execAsync('PRAGMA fullfsync = ON');
   for (const [index, migration] of migrations.entries()) {
     if (index < version) continue;
-    if (version > 0) onUpgrade();
+    const report = (done: number): void => {
+      if (version > 0) onUpgrade((index - version + done) / (migrations.length - version));
+    };
+    report(0);
     await inTransaction(db, async () => {
-      await (typeof migration === 'string' ? db.execAsync(migration) : migration(db));
+      await (typeof migration === 'string' ? db.execAsync(migration) : migration(db, report));
       await db.execAsync(`PRAGMA user_version = ${index + 1}`);
     });
   }

@@ -27,7 +27,8 @@ export async function openLibrary(
   now: number,
   onUpgrade: (done: number) => void,
 ): Promise<Library> {
-  await migrate(db, () => onUpgrade(0));
+  // The migration is about half of the wait, and counting the days is the rest.
+  await migrate(db, (done) => onUpgrade(done / 2));
   const [[stored], projects, storedDays] = await selectLibrary(db);
   const settings = stored ?? defaultSettings(newId());
   if (!stored) await writeChange(db, { settings });
@@ -35,7 +36,6 @@ export async function openLibrary(
   const days = byId(storedDays.filter((day): day is Day => day.figures !== null));
   const uncounted = storedDays.filter((day) => day.figures === null);
   for (let start = 0; start < uncounted.length; start += DAYS_PER_STEP) {
-    // The migration itself is about half of the wait.
     onUpgrade((1 + start / uncounted.length) / 2);
     const step = uncounted.slice(start, start + DAYS_PER_STEP);
     const clips = groupBy(

@@ -13,7 +13,9 @@ const CLIP_EDITS = `iif(editedAt = '{}', editedAt, (
     SELECT key AS field, value AS time FROM json_each(editedAt)
     UNION ALL SELECT 'removedAt', max(value) FROM json_each(editedAt))))`;
 
-const NEW_SHAPE = `
+const TAKES_PER_STEP = 2000;
+
+const NEW_TAKES = `
   DROP TRIGGER take_added;
   DROP TRIGGER take_edited;
   DROP TRIGGER take_removed;
@@ -43,12 +45,18 @@ const NEW_SHAPE = `
     loggedAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   ) STRICT;
+`;
+
+const copyTakes = (afterRow: number): string => `
   INSERT INTO takes (id, dayId, scene, shot, takeNumber, rating, camera, fileLabel, filePrefix, fileNumber,
       filePadding, card, notes, loggedByName, loggedByPosition, edits, loggedAt, updatedAt, place)
     SELECT id, dayId, scene, shot, takeNumber, rating, camera, fileLabel, filePrefix, fileNumber,
       filePadding, card, notes, loggedByName, loggedByPosition, ${CLIP_EDITS}, loggedAt, updatedAt,
       unixepoch(loggedAt) * 1000 + substr(loggedAt, 21, 3)
-    FROM earlier_takes;
+    FROM earlier_takes WHERE rowid > ${afterRow} AND rowid <= ${afterRow + TAKES_PER_STEP};
+`;
+
+const NEW_SHAPE = `
   DROP TABLE earlier_takes;
   CREATE INDEX takes_by_day ON takes (dayId);
 
@@ -134,7 +142,13 @@ function withCameraLines([id, shown, earlier]: EarlierDay): unknown[] {
 }
 
 /** Cameras that roll together, removed takes, descriptions, full names and time zones. */
-export async function toSchema3(db: Database): Promise<void> {
+export async function toSchema3(db: Database, onProgress: (done: number) => void): Promise<void> {
+  await db.execAsync(NEW_TAKES);
+  const lastRow = await selectJson<number>(db, 'SELECT ifnull(max(rowid), 0) FROM earlier_takes');
+  for (let row = 0; row < lastRow; row += TAKES_PER_STEP) {
+    onProgress(row / lastRow);
+    await db.execAsync(copyTakes(row));
+  }
   await db.execAsync(NEW_SHAPE);
   const days = await selectJson<EarlierDay[]>(db, EARLIER_DAYS);
   await db.runAsync(
