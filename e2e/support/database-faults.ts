@@ -20,18 +20,31 @@ export function upgradeOnNextWrite(page) {
   });
 }
 
+function holdCalls() {
+  const send = Worker.prototype.postMessage;
+  const held = [];
+  Worker.prototype.postMessage = function (message) {
+    held.push(() => send.call(this, message));
+  };
+  window.resumeDatabase = () => {
+    Worker.prototype.postMessage = send;
+    for (const call of held) call();
+  };
+}
+
+const resumer = (page) => () => page.evaluate(() => window.resumeDatabase());
+
 /** Holds back every call to SQLite, as a slow device would. Gives a function that lets them through. */
 export async function stallDatabase(page) {
-  const resume = await page.evaluateHandle(() => {
-    const send = Worker.prototype.postMessage;
-    const held = [];
-    Worker.prototype.postMessage = function (message) {
-      held.push(() => send.call(this, message));
-    };
-    return () => {
-      Worker.prototype.postMessage = send;
-      for (const call of held) call();
-    };
-  });
-  return () => resume.evaluate((run) => run());
+  await page.evaluate(holdCalls);
+  return resumer(page);
+}
+
+/** Launches the app as far as its first call to SQLite. Gives a function that lets it go on. */
+export async function launchStalled(page) {
+  // The script stays with the page, and only this launch is to stall.
+  await page.evaluate(() => (sessionStorage.stall = true));
+  await page.addInitScript(`if (sessionStorage.stall) { delete sessionStorage.stall; (${holdCalls})(); }`);
+  await Promise.all([page.waitForEvent('worker'), page.goto(new URL('/', page.url()).href)]);
+  return resumer(page);
 }
