@@ -18,6 +18,7 @@ interface RowProps extends Omit<TappableProps, 'children' | 'style'> {
   file?: string;
   ink?: Ink;
   icon?: IconName;
+  iconInk?: Ink;
   /** Drawn at the end of the row, inside its target. */
   end?: ReactNode;
   /** A second control, beside the row's own. */
@@ -34,6 +35,7 @@ export function Row({
   file,
   ink = 'text',
   icon,
+  iconInk = ink,
   end,
   beside,
   action,
@@ -42,7 +44,7 @@ export function Row({
   const stacked = useIsLargeText() && action !== undefined;
   const content = (
     <>
-      {icon && <Icon name={icon} ink={ink} />}
+      {icon && <Icon name={icon} ink={iconInk} />}
       <View style={styles.lanes}>
         <View style={styles.words}>
           <Text kind="label" ink={ink}>
