@@ -21,6 +21,11 @@ class Tally {
     else this.groups.delete(key);
   }
 
+  /** How many different numbers the key has. */
+  countOf(key: string): number {
+    return this.groups.get(key)?.size ?? 0;
+  }
+
   numbers(key: string): number[] {
     return [...(this.groups.get(key)?.keys() ?? [])];
   }
@@ -90,7 +95,7 @@ export class ProjectIndex {
   originOf({ camera, card, fileLabel }: Labelled): string {
     if (fileLabel === '') return '';
     const namesCamera = camera !== '' && this.cardNumbers.size > 1;
-    const namesCard = this.cardNumbers.numbers(cameraKey(camera)).length > 1 && !reelOf(fileLabel);
+    const namesCard = this.cardNumbers.countOf(cameraKey(camera)) > 1 && !reelOf(fileLabel);
     return [namesCamera && `cam ${camera}`, namesCard && `card ${card}`].filter(Boolean).join(', ');
   }
 }
