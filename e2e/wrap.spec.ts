@@ -66,7 +66,7 @@ test('a CSV whose names would repeat is refused, and each card has its own', asy
 });
 
 test('a long project opens at today, and draws no more rows while a day covers it', async ({ app, page }) => {
-  await page.clock.setFixedTime('2025-09-01T12:00:00-07:00');
+  await page.clock.setFixedTime('2026-01-15T12:00:00-08:00');
   const days = Array.from({ length: 400 }, (_, at) => ({
     id: `day${at}`,
     date: new Date(Date.UTC(2025, 0, 1 + at)).toISOString().slice(0, 10),
@@ -81,14 +81,14 @@ test('a long project opens at today, and draws no more rows while a day covers i
   }));
   const text = JSON.stringify({ formatVersion: 1, project: { id: 'ferry', name: 'The Ferry' }, days });
   await openProject(app, { name: 'long.takelog', text });
-  const today = app.button('Day 244, Today, 3 takes, Scenes 2, 14');
+  const today = app.button('Day 380, Today, 3 takes, Scenes 2, 14');
   for (const control of [today, app.button('Export report'), app.button('Export project file')])
     await expect(control).toBeInViewport({ ratio: 1 });
 
-  await app.openDay('Day 244');
+  await app.openDay('Day 380');
   await app.log('Good');
   await app.settle();
   expect(await page.getByTestId('day-row').count()).toBeLessThan(40);
   await app.tap('Back');
-  await expect(app.button('Day 244, Today, 4 takes')).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Day 380, Today, 4 takes')).toBeInViewport({ ratio: 1 });
 });

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/metrics';
@@ -18,6 +18,21 @@ interface CardListProps<T> {
   inView?: number;
 }
 
+function isInView<T>(list: FlashListRef<T>, index: number): boolean {
+  const row = list.getLayout(index);
+  if (!row) return true;
+  const top = list.getFirstItemOffset() + row.y - list.getAbsoluteLastScrollOffset();
+  return top >= 0 && top + row.height <= list.getWindowSize().height;
+}
+
+const REVEAL_TRIES = 3;
+
+/** FlashList goes by estimates for the rows that it has not drawn, so a long jump can miss. */
+async function reveal<T>(list: RefObject<FlashListRef<T> | null>, index: number): Promise<void> {
+  for (let tries = 0; tries < REVEAL_TRIES && list.current && !isInView(list.current, index); tries++)
+    await list.current.scrollToIndex({ index, viewPosition: 0.5 });
+}
+
 /** A card of any length, which fills its parent and scrolls. It brings a row that is added into view. */
 export function CardList<T>({
   items,
@@ -32,10 +47,10 @@ export function CardList<T>({
   useEffect(() => {
     if (items.length === earlier.current.length + 1) {
       const known = new Set(earlier.current.map(keyOf));
-      void list.current?.scrollToIndex({
-        index: items.findIndex((item) => !known.has(keyOf(item))),
-        viewPosition: 0.5,
-      });
+      void reveal(
+        list,
+        items.findIndex((item) => !known.has(keyOf(item))),
+      );
     }
     earlier.current = items;
   }, [items, keyOf]);
@@ -49,7 +64,7 @@ export function CardList<T>({
           {renderRow(item)}
         </CardSlice>
       )}
-      onLoad={() => inView > 0 && void list.current?.scrollToIndex({ index: inView, viewPosition: 0.5 })}
+      onLoad={() => inView > 0 && void reveal(list, inView)}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={empty}
       ListFooterComponent={ToastClearance}

@@ -58,7 +58,7 @@ export function Choice<T extends string>({
             style={[styles.option, !stacked && styles.share, chosen && styles.chosen]}
             pressedStyle={chosen ? styles.chosenPressed : undefined}>
             {icon && <Icon name={icon} size="small" ink={ink} />}
-            <Text kind="label" ink={ink} style={chosen && option.icon && styles.underlined}>
+            <Text kind="label" ink={ink} centred style={chosen && option.icon && styles.underlined}>
               {option.name}
             </Text>
           </Tappable>

@@ -102,7 +102,7 @@ export function IconKey({ icon, ...key }: NamedKeyProps & { icon: IconName }): R
 /** A key that says its name, and grows with it. */
 export function WordKey({ icon, ...key }: NamedKeyProps & { icon?: IconName }): ReactElement {
   const styles = useStyles();
-  const ink = keyInk(key.tone, key.selected);
+  const ink = key.disabled ? 'text' : keyInk(key.tone, key.selected);
   const mark = key.selected ? 'check-bold' : icon;
   return (
     <Key {...key}>

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Section } from '@/components/card';
 import { CardList } from '@/components/card-list';
-import { IconKey, WordKey } from '@/components/key';
+import { IconKey, Key, WordKey } from '@/components/key';
 import { Message } from '@/components/message';
 import { goBack, openFind, useRouteId } from '@/components/navigation';
 import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
 import { useNow } from '@/components/use-now';
 import type { Day } from '@/domain/records/schemas';
 import { calendarDate } from '@/domain/records/wording';
@@ -28,6 +29,17 @@ function currentDay(days: readonly Day[], today: string): number {
   const coming = days.findIndex(({ date }) => date >= today);
   if (coming < 0) return days.length - 1;
   return days[coming]?.date === today ? coming : coming - 1;
+}
+
+/** Its words grow little with large text, so that the foot leaves the days some room. */
+function ExportKey(key: { name: string; onPress: () => void }): ReactElement {
+  return (
+    <Key {...key} style={styles.half}>
+      <Text kind="key" centred style={styles.words}>
+        {key.name}
+      </Text>
+    </Key>
+  );
 }
 
 export function ProjectScreen(): ReactElement {
@@ -60,8 +72,8 @@ export function ProjectScreen(): ReactElement {
       footer={
         <View style={styles.foot}>
           <View style={styles.exports}>
-            <WordKey name="Export report" style={styles.half} onPress={() => setPanel('report')} />
-            <WordKey name="Export project file" style={styles.half} onPress={() => setPanel('project')} />
+            <ExportKey name="Export report" onPress={() => setPanel('report')} />
+            <ExportKey name="Export project file" onPress={() => setPanel('project')} />
           </View>
           <WordKey name="Add Day" icon="plus-thick" tone="action" onPress={() => setPanel('new-day')} />
         </View>
@@ -82,5 +94,6 @@ export function ProjectScreen(): ReactElement {
 const styles = StyleSheet.create({
   foot: { gap: space.s },
   exports: { flexDirection: 'row', gap: space.s },
-  half: { flexGrow: 1, flexShrink: 1 },
+  half: { flex: 1 },
+  words: { paddingHorizontal: space.s },
 });
