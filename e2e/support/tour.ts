@@ -2,6 +2,7 @@ import { breakDatabase, upgradeOnNextWrite } from './database-faults';
 import { fillDisk, freeDisk } from './disk';
 import { expect } from './test';
 import { tourCheckCard } from './tour-check-card';
+import { tourFind } from './tour-find';
 
 async function tourCameras(app, visit) {
   await app.tap('Day menu');
@@ -145,6 +146,7 @@ export async function tour(app, visit) {
   await app.tap('Done');
   await app.addDay({ Date: '2025-03-05', Unit: 'Second unit' });
   await visit('project');
+  await tourFind(app, visit);
   await tourFiles(app, visit);
   await app.tap('Short A');
   await app.addDay({ Date: '2025-03-06' });

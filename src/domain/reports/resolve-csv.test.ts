@@ -1,7 +1,7 @@
 import { Device } from '@testing/device';
 import { exported, twoCameraDays } from '@testing/exports';
 import { parse } from 'csv-parse/sync';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { newCard, renameCamera, setCounter, stepFiles } from '@/commands/cameras';
 import { coverageOf, FORMATS } from '@/commands/export';

@@ -25,14 +25,19 @@ interface Words {
   scene: string;
   name: string;
   ofSetup: string;
-  /** Filled in as each take is first searched. */
-  ofTakes: string[];
 }
 
-function takeWords({ clips, notes }: Take): string {
-  let text = notes;
-  for (const { fileLabel, fullName } of clips) text += `\n${fileLabel}\n${fullName ?? ''}`;
-  return fold(text);
+// A take stays the same object until it is edited, so its text is folded once.
+const foldedTakes = new WeakMap<Take, string>();
+
+function takeWords(take: Take): string {
+  const known = foldedTakes.get(take);
+  if (known !== undefined) return known;
+  let text = take.notes;
+  for (const { fileLabel, fullName } of take.clips) text += `\n${fileLabel}\n${fullName ?? ''}`;
+  const words = fold(text);
+  foldedTakes.set(take, words);
+  return words;
 }
 
 /** "14A / 2", "14A/2" and "14A 2" are one name. */
@@ -47,7 +52,9 @@ function closeness({ scene, name }: Words, typed: string, parts: readonly string
   return [scene, sceneOf(scene)].some((each) => each === parts[0] || each === typed) ? 1 : 2;
 }
 
-/** One version of a project's log, ready to search. It folds text only when a search first needs it. */
+const SETUPS_AT_ONCE = 500;
+
+/** One version of a project's log, ready to search. */
 export class Catalogue {
   /** In natural order. */
   readonly setups: readonly SetupLog[];
@@ -58,6 +65,16 @@ export class Catalogue {
     days: readonly LoggedDay[],
   ) {
     this.setups = setupsOf(days);
+  }
+
+  /** Folds the text of a few setups from `start`, so that the first search need not. Gives where to go on, if anywhere. */
+  foldAhead(start: number): number | undefined {
+    const end = start + SETUPS_AT_ONCE;
+    this.setups.slice(start, end).forEach((setup, at) => {
+      this.wordsOf(setup, start + at);
+      setup.takes.forEach(takeWords);
+    });
+    return end < this.setups.length ? end : undefined;
   }
 
   /** A take matches if each word typed is somewhere in it or in its setup. */
@@ -79,11 +96,11 @@ export class Catalogue {
   }
 
   private matching(setup: SetupLog, at: number, terms: readonly string[]): readonly Take[] {
-    const { ofSetup, ofTakes } = this.wordsOf(setup, at);
+    const { ofSetup } = this.wordsOf(setup, at);
     const missing = terms.filter((term) => !ofSetup.includes(term));
     if (missing.length === 0) return setup.takes;
-    return setup.takes.filter((take, place) => {
-      const words = (ofTakes[place] ??= takeWords(take));
+    return setup.takes.filter((take) => {
+      const words = takeWords(take);
       return missing.every((term) => words.includes(term));
     });
   }
@@ -93,6 +110,6 @@ export class Catalogue {
     if (known) return known;
     const name = fold(setupName(setup.scene, setup.shot));
     const ofSetup = `${name}\n${name.replace(' / ', '/')}\n${fold(descriptionOf(this.project, setup))}`;
-    return (this.words[at] = { scene: fold(setup.scene), name, ofSetup, ofTakes: [] });
+    return (this.words[at] = { scene: fold(setup.scene), name, ofSetup });
   }
 }

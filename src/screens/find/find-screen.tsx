@@ -1,28 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { shootSetup } from '@/commands/slate';
 import { act } from '@/components/actions';
-import { Choice, type Option } from '@/components/choice';
 import { dayRoute, goBack, projectRoute, useRouteId } from '@/components/navigation';
 import { Screen } from '@/components/screen';
 import { Waiting } from '@/components/waiting';
-import type { Filter } from '@/domain/reports/search';
 import type { SetupLog } from '@/domain/reports/setup-logs';
 import type { Take } from '@/domain/slate/takes';
 import { useLoadedProject, useLogbook } from '@/store/hooks';
-import { space } from '@/theme/metrics';
 
 import { TakeEditor } from '../take/take-editor';
 import { MissingScreen } from '../trouble/missing-screen';
 import { Results } from './results';
 import { SearchBox } from './search-box';
-
-const FILTERS: readonly Option<Filter>[] = [
-  { value: 'all', name: 'All' },
-  { value: 'circled', name: 'Circled' },
-  { value: 'no-circle', name: 'No circle' },
-];
 
 function shootOn(dayId: string, setup: SetupLog): void {
   void act(dayId, shootSetup(setup));
@@ -34,7 +24,6 @@ function FindScreen({ projectId, dayId }: { projectId: string; dayId?: string })
   const project = useLogbook(({ projects }) => projects.find(({ id }) => id === projectId));
   const loaded = useLoadedProject(projectId);
   const [text, setText] = useState('');
-  const [filter, setFilter] = useState<Filter>('all');
   const [editing, setEditing] = useState<Take>();
   if (!project) return <MissingScreen what="project" />;
 
@@ -43,16 +32,12 @@ function FindScreen({ projectId, dayId }: { projectId: string; dayId?: string })
       title="Find"
       onBack={() => goBack(dayId === undefined ? projectRoute(projectId) : dayRoute(dayId))}
       panel={editing && <TakeEditor original={editing} onClose={() => setEditing(undefined)} />}>
-      <View style={styles.query}>
-        <SearchBox value={text} onChange={setText} />
-        <Choice name="Show" options={FILTERS} value={filter} onChange={setFilter} />
-      </View>
+      <SearchBox value={text} onChange={setText} />
       {/* Part of a project could show a setup with no circle that has one. */}
       {loaded ? (
         <Results
           project={project}
           text={text}
-          filter={filter}
           dayId={dayId}
           onEdit={setEditing}
           onShoot={dayId === undefined ? undefined : (setup) => shootOn(dayId, setup)}
@@ -77,7 +62,3 @@ export function FindFromSlate(): ReactElement {
     <FindScreen projectId={projectId} dayId={dayId} />
   );
 }
-
-const styles = StyleSheet.create({
-  query: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.xs },
-});

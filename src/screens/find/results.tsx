@@ -1,7 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CardSlice } from '@/components/card';
+import { Choice, type Option } from '@/components/choice';
 import { Message } from '@/components/message';
 import { marksOf } from '@/components/take-files';
 import { ToastClearance } from '@/components/toast-host';
@@ -19,6 +20,12 @@ import { space } from '@/theme/metrics';
 import { FoundTake } from './found-take';
 import { SetupHeading } from './setup-heading';
 
+const FILTERS: readonly Option<Filter>[] = [
+  { value: 'all', name: 'All' },
+  { value: 'circled', name: 'Circled' },
+  { value: 'no-circle', name: 'No circle' },
+];
+
 const NONE_FOUND: Record<Filter, string> = {
   all: 'No takes yet',
   circled: 'No circled takes yet',
@@ -29,13 +36,24 @@ function keyOf({ setup, take }: FindRow): string {
   return take ? `take ${take.id}` : `setup ${setup.key}`;
 }
 
-interface ResultsProps extends Query {
+/** Leaves the thread free between steps. Returns the way to stop. */
+function foldInSteps(catalogue: Catalogue): () => void {
+  const step = (start: number): void => {
+    const next = catalogue.foldAhead(start);
+    if (next !== undefined) timer = setTimeout(() => step(next));
+  };
+  let timer = setTimeout(() => step(0));
+  return () => clearTimeout(timer);
+}
+
+interface ResultsProps extends Omit<Query, 'filter'> {
   project: Project;
   onEdit: (take: Take) => void;
   onShoot?: (setup: SetupLog) => void;
 }
 
-export function Results({ project, text, filter, dayId, onEdit, onShoot }: ResultsProps): ReactElement {
+export function Results({ project, text, dayId, onEdit, onShoot }: ResultsProps): ReactElement {
+  const [filter, setFilter] = useState<Filter>('all');
   const days = useLogbook((state) => state.days);
   const logs = useLogbook((state) => state.logs);
   const unsaved = useLogbook((state) => state.unsaved);
@@ -43,6 +61,7 @@ export function Results({ project, text, filter, dayId, onEdit, onShoot }: Resul
     () => new Catalogue(project, withLogs(daysOf(days, project.id), logs)),
     [project, days, logs],
   );
+  useEffect(() => foldInSteps(catalogue), [catalogue]);
   const rows = useMemo(
     () => findRows(catalogue.search({ text, filter, dayId })),
     [catalogue, text, filter, dayId],
@@ -75,12 +94,13 @@ export function Results({ project, text, filter, dayId, onEdit, onShoot }: Resul
   return (
     <FlatList
       // Each search starts a new list, at its top and with only one screenful drawn.
-      key={`${filter} ${text}`}
+      key={text}
       testID="find-list"
       data={rows}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderRow(item)}
       windowSize={5}
+      ListHeaderComponent={<Choice name="Show" options={FILTERS} value={filter} onChange={setFilter} />}
       ListEmptyComponent={
         <Message
           icon="magnify"

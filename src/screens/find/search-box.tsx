@@ -59,7 +59,7 @@ export function SearchBox({
 }
 
 const useStyles = themed((palette) => ({
-  frame: { justifyContent: 'center' },
+  frame: { justifyContent: 'center', marginHorizontal: space.l, marginBottom: space.m },
   input: {
     paddingLeft: space.xxl + space.l,
     paddingRight: TARGET,
