@@ -7,6 +7,8 @@ import { stateOf } from '@/domain/slate/following';
 import { changesNothing } from '@/domain/transfer/import-review';
 import { daysOf } from '@/store/library';
 
+import { FORMATS } from './export';
+
 // Ids break ties, so a seed repeats a run only if they repeat too.
 let mockIds = 0;
 jest.mock('@/platform/ids', () => ({
@@ -72,15 +74,18 @@ async function shown(device, more = () => ({}), listed = device.book.state.proje
 }
 
 /** A file deletes no project, so one that was merged away elsewhere stays, with no days. */
-function settledProjects(device) {
+async function settledProjects(device) {
   const { projects, days } = device.book.state;
   const isMergedAway = ({ id }) =>
     daysOf(days, id).length === 0 && projects.some(({ aliases }) => aliases.includes(id));
-  return shown(
-    device,
-    undefined,
-    projects.filter((project) => !isMergedAway(project)),
+  const listed = projects.filter((project) => !isMergedAway(project));
+  const reports = await Promise.all(
+    listed.map((project) => FORMATS.report.prepare(device.book, project, {})),
   );
+  return {
+    projects: await shown(device, ownSlate, listed),
+    reports: reports.map(({ bytes }) => Buffer.from(bytes).toString()).sort(),
+  };
 }
 
 /** What a day has of its own, and does not only follow. */
@@ -203,7 +208,7 @@ test(
           const [first, ...others] = crew.devices;
           const expected = await settledProjects(first);
           for (const device of others) expect(await settledProjects(device)).toEqual(expected);
-          const clips = expected.flatMap(({ days }) => days.flatMap(({ takes }) => takes.flat()));
+          const clips = expected.projects.flatMap(({ days }) => days.flatMap(({ takes }) => takes.flat()));
           expectNothingLostOrBack(crew, new Map(clips.map((clip) => [clip.id, clip])));
           expect(
             crew.devices.flatMap(countersOnUsedLabels).filter((label) => !crew.leftOnUsed.has(label)),

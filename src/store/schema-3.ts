@@ -72,6 +72,7 @@ const NEW_SHAPE = `
   ALTER TABLE shoot_days ADD COLUMN followsCameras INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE shoot_days ADD COLUMN nextNote TEXT NOT NULL DEFAULT '';
   ALTER TABLE shoot_days ADD COLUMN aliases TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE shoot_days ADD COLUMN spareFiles TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE shoot_days ADD COLUMN tombstones TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE shoot_days ADD COLUMN edits TEXT NOT NULL DEFAULT '{}';
   -- Figures that are null are counted when the log opens.

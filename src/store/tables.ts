@@ -29,6 +29,7 @@ const JSON_COLUMNS = new Set([
   'descriptions',
   'edits',
   'figures',
+  'spareFiles',
   'tombstones',
 ]);
 const BOOLEAN_COLUMNS = new Set(['autofillEnabled', 'hapticsEnabled', 'followsSetup', 'followsCameras']);

@@ -70,6 +70,7 @@ export function createDay(
     figures: NO_FIGURES,
     aliases: [],
     tombstones: [],
+    spareFiles: [],
     edits: {},
     createdAt: toStamp(now),
     updatedAt: toStamp(now),

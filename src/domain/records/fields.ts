@@ -19,6 +19,7 @@ export const LIMITS = {
   clipsADay: 30_000,
   days: 2000,
   descriptions: 20_000,
+  spareFiles: 1000,
   aliases: 100,
   devices: 200,
 } as const;

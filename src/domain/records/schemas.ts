@@ -95,6 +95,8 @@ export const counterSchema = fileCountSchema.extend({
   standing: z.enum(['checked', 'unchecked', 'proposed']),
 });
 
+export const cameraFileSchema = counterSchema.omit({ standing: true });
+
 export const cameraSchema = z.object({ name: camera, rolling: z.boolean() });
 
 /** What the lists show of a day, so that a launch reads no takes. The store keeps it, and it never travels. */
@@ -141,6 +143,8 @@ export const daySchema = z.object({
   figures: figuresSchema,
   aliases,
   tombstones: z.array(tombstoneSchema),
+  /** Files of takes that other devices removed from the start of a card, where no gap in the count shows them. */
+  spareFiles: z.array(cameraFileSchema).max(LIMITS.spareFiles),
   edits,
   createdAt: timestampField,
   updatedAt: timestampField,
@@ -216,6 +220,7 @@ export type Clip = z.infer<typeof clipSchema>;
 export type Camera = z.infer<typeof cameraSchema>;
 export type Description = z.infer<typeof descriptionSchema>;
 export type Edit = z.infer<typeof editSchema>;
+export type CameraFile = z.infer<typeof cameraFileSchema>;
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type DeletedDay = z.infer<typeof deletedDaySchema>;
 export type Figures = Day['figures'];

@@ -28,7 +28,7 @@ interface Mark {
 const LONGEST_RUN = 999;
 
 function marksOf(logged: LoggedDay): Mark[] {
-  const { id: dayId, counters } = logged.day;
+  const { id: dayId, counters, spareFiles: elsewhere } = logged.day;
   const ofClips = (clips: readonly Clip[], kind: Mark['kind']): Mark[] =>
     clips.flatMap((clip) => {
       const file = cardFileOf(clip);
@@ -37,6 +37,7 @@ function marksOf(logged: LoggedDay): Mark[] {
   return [
     ...ofClips(filedClips(logged), 'take'),
     ...ofClips(logged.removed, 'removed'),
+    ...elsewhere.map((file): Mark => ({ dayId, camera: file.camera, file, kind: 'removed' })),
     ...counters
       .filter(({ standing }) => standing === 'checked')
       .map((file): Mark => ({ dayId, camera: file.camera, file, kind: 'counter' })),

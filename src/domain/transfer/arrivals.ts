@@ -188,6 +188,7 @@ function completeDay(sent: FileDay, project: Project, place: string): ArrivingDa
     figures: NO_FIGURES,
     aliases: (sent.aliases ?? []).filter((id) => id !== sent.id),
     tombstones: completeTombstones(sent, place),
+    spareFiles: sent.spareFiles ?? [],
     edits: {},
     createdAt: sent.createdAt ?? updatedAt,
     updatedAt,

@@ -98,6 +98,9 @@ export const fileDaySchema = z.object(
       filePrefix: fileCountSchema.shape.prefix,
       fileNextNumber: fileCountSchema.shape.number,
       filePadding: fileCountSchema.shape.padding,
+      spareFiles: list
+        .refine(({ length }) => length <= LIMITS.spareFiles, 'Is too long')
+        .pipe(daySchema.shape.spareFiles),
       counters: list,
       proposals: list,
       removed: list,

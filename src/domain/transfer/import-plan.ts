@@ -1,6 +1,6 @@
 // Works out everything that an import writes. The review words this same plan, so it cannot differ from Apply.
 import { idsOf, withAliases } from '../records/aliases';
-import { groupBy, sameValue, type Change } from '../records/change';
+import { byId, groupBy, sameValue, type Change } from '../records/change';
 import { withEdits, type Author } from '../records/edits';
 import type { Clip, Day, Project } from '../records/schemas';
 import type { Arrivals } from './arrivals';
@@ -81,7 +81,7 @@ function absentClips(planned: readonly PlannedDay[], { projects, days }: Holding
         tombstones.map((tombstone) => [tombstone.id, { dayId, tombstone }]),
       ),
     ),
-    deleted: new Set(staying.flatMap(({ clipIds }) => clipIds)),
+    deleted: byId(staying.flatMap(({ tombstones }) => tombstones)),
   };
 }
 
@@ -154,7 +154,7 @@ function changedProjects(
 ): Project[] {
   const restored = new Set(planned.map(({ deleted, dayId }) => dayId && deleted));
   const withDays = new Set([...days.values()].map(({ projectId }) => projectId));
-  const held = new Map(holdings.projects.map((project) => [project.id, project]));
+  const held = byId(holdings.projects);
   return [...projects.values()].flatMap((project) => {
     // A project whose days are all in another here is not brought back empty.
     if (!matched && !held.has(project.id) && planned.length > 0 && !withDays.has(project.id)) return [];

@@ -21,8 +21,8 @@ export interface Destination {
 /** What this device remembers of clips that it no longer holds. */
 export interface Absent {
   tombstones: Map<string, { dayId: string; tombstone: Tombstone }>;
-  /** The clips of the days that stay deleted. */
-  deleted: ReadonlySet<string>;
+  /** The removals that the days which stay deleted knew of. */
+  deleted: ReadonlyMap<string, Tombstone>;
 }
 
 export interface MergedClips {
@@ -111,9 +111,7 @@ export function mergeClips(
   };
 
   const add = (sent: Clip, dayId: string): void => {
-    // A clip that was deleted with its day comes back only if the other side had moved it out.
-    if (absent.deleted.has(sent.id) && editsOf(sent, 'dayId').length === 0) return;
-    const buried = tombstones.get(sent.id)?.tombstone;
+    const buried = tombstones.get(sent.id)?.tombstone ?? absent.deleted.get(sent.id);
     const removal = buried && mergeField('removedAt', removalOf(buried), removalOf(sent));
     if (removal?.value) return bury(sent.id, dayId, removal);
     tombstones.delete(sent.id);

@@ -12,6 +12,7 @@ import { slateKey } from '../slate/takes';
 import type { ArrivingDay } from './arrivals';
 import { isDeliberate, isUnset, sameEdits } from './merge-field';
 import { mergeRecord, type Merged } from './merge-record';
+import { withSpareFiles } from './spare-files';
 
 /** The day's clips that are not removed, before the import and after it. */
 export interface DayClips {
@@ -148,7 +149,7 @@ export function mergeDay(ours: Day, arriving: ArrivingDay, clips: DayClips, auth
     keep,
   );
 
-  const merged = withBetterProposals(day, theirs);
+  const merged = withSpareFiles(withBetterProposals(day, theirs), theirs.spareFiles);
   const sides = { merged, ours, theirs, history };
   const corrections = new Map<string, unknown>(soundCounters(sides, clips));
   if (!keepsSlate) corrections.set('position', soundPosition(sides, clips));

@@ -11,6 +11,7 @@ import type { Clip, Day, FileCount, Project } from '../records/schemas';
 import { toStamp } from '../records/stamps';
 import { camerasOf, type SlateState } from '../slate/following';
 import { FORMAT_VERSION } from './file-schema';
+import { removedFromCardStarts, withSpareFiles } from './spare-files';
 
 export interface OutgoingDay {
   day: Day;
@@ -136,6 +137,7 @@ function dayEntry(outgoing: OutgoingDay, isAlone: boolean): object {
       .sort(oldestFirst)
       .map((clip) => clipEntry(clip, file)),
     removed: unlessEmpty(tombstonesOf(day, clips)),
+    spareFiles: unlessEmpty(withSpareFiles(day, removedFromCardStarts(day, clips)).spareFiles),
   };
 }
 
