@@ -31,6 +31,7 @@ const NAMES: Partial<Record<string, string>> = {
 };
 
 const LONGEST_QUOTE = 80;
+const MOST_LINES = 100;
 
 function isDescription(field: string): boolean {
   return field.startsWith('description ');
@@ -55,6 +56,11 @@ function valueName(field: string, value: unknown): string {
   if (field === 'rating') return RATING_NAMES[value as Rating];
   if (field === 'date') return dateName(value as string, 'plain');
   return field === 'fileLabel' ? (value as Clip).fileLabel || 'none' : String(value);
+}
+
+export function atMost(lines: string[], noun: string): string[] {
+  const more = lines.length - MOST_LINES;
+  return more > 0 ? [...lines.slice(0, MOST_LINES), `And ${more} more ${noun}`] : lines;
 }
 
 export function capitalised(words: string): string {
