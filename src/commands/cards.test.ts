@@ -63,6 +63,12 @@ test('a skipped file and a deleted take’s file are no faults', async () => {
   expect([card.skipped, faultCount(card)]).toEqual([[2, 4], 0]);
 });
 
+test('an undone take does not hide a stray roll', async () => {
+  const [phone] = await shoot(4);
+  phone.undo();
+  expect(check(phone, sony(1, 2, 3, 4)).cards[0]).toMatchObject({ skipped: [], unlogged: [4] });
+});
+
 test('takes logged after the list are no faults, and the counter stays past them', async () => {
   const [phone] = await shoot(4);
   const [card] = check(phone, sony(1, 2)).cards;

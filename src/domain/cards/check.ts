@@ -61,12 +61,11 @@ function findingsOf(lineup: Lineup, repairs: readonly Repair[], removed: Readonl
   const added = new Set(picksOf(repairs, 'add').map(({ number }) => number));
   const strays = new Set(picksOf(repairs, 'stray').map(({ number }) => number));
   const free = [...onCard.keys()].filter((number) => !users.has(String(number)) && !added.has(number));
-  const counted = liveCounters(slots).reduce(
-    (most, { entry, number }) => (!entry.clip && entry.checked ? Math.max(most, number) : most),
-    highestLogged(slots),
-  );
+  const counters = liveCounters(slots).filter(({ entry }) => !entry.clip && entry.checked);
+  const counted = counters.reduce((most, { number }) => Math.max(most, number), highestLogged(slots));
+  // An undone take is under Removed too, and made no file. So Removed counts only where no counter is left to ask.
   const isSkipped = (number: number): boolean =>
-    number < counted || strays.has(number) || removed.has(number);
+    number < counted || strays.has(number) || (counters.length === 0 && removed.has(number));
   return {
     matches: logged.flatMap((each) => {
       const file = onCard.get(each.number);
