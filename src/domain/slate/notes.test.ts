@@ -1,4 +1,4 @@
-import { hasPhrase, joinNotes, togglePhrase } from './notes';
+import { closeTyping, hasPhrase, joinNotes, openForTyping, togglePhrase } from './notes';
 
 test.each([
   ['', 'MOS', 'MOS'],
@@ -17,6 +17,13 @@ test.each([
 test('only a note that says the take is wild counts as Wild', () => {
   const notes = ['Wild', 'PU, wild', 'Wild line from the porch', 'A wild swing', 'Wild eyes', 'Wilder'];
   expect(notes.map((note) => hasPhrase(note, 'Wild'))).toEqual([true, true, true, false, false, false]);
+});
+
+test.each(['', 'MOS'])('words typed after the Wild key leave it on, with "%s" before it', (notes) => {
+  const wild = togglePhrase(notes, 'Wild');
+  expect(hasPhrase(`${openForTyping(wild)}room tone`, 'Wild')).toBe(true);
+  expect(closeTyping(openForTyping(wild))).toBe(wild);
+  expect(togglePhrase(openForTyping(wild), 'Wild')).toBe(notes);
 });
 
 test('a take’s note has each of its clips’ notes once', () => {

@@ -47,6 +47,16 @@ export function togglePhrase(notes: string, phrase: Phrase): string {
   return /[,.;:!?]$/.test(kept) ? `${kept} ${phrase}` : `${kept}, ${phrase}`;
 }
 
+/** Words typed straight after Wild would switch it off, and the take would use up a file. A comma keeps it apart. */
+export function openForTyping(notes: string): string {
+  return /\bwild$/i.test(notes) && hasPhrase(notes, 'Wild') ? `${notes}, ` : notes;
+}
+
+/** The note without the comma of `openForTyping`, if nothing was typed after it. */
+export function closeTyping(notes: string): string {
+  return notes.replace(/\b(wild), $/i, '$1');
+}
+
 /** A take's one note, from those on its clips: each once, unless another has it as whole lines. */
 export function joinNotes(notes: readonly string[]): string {
   if (notes.every((note) => note === notes[0])) return notes[0] ?? '';

@@ -13,7 +13,14 @@ import { Panel } from '@/components/panel';
 import { Text } from '@/components/text';
 import { noteForm } from '@/domain/records/forms';
 import { takeName } from '@/domain/records/wording';
-import { hasPhrase, NOTE_PHRASES, togglePhrase, type Phrase } from '@/domain/slate/notes';
+import {
+  closeTyping,
+  hasPhrase,
+  NOTE_PHRASES,
+  openForTyping,
+  togglePhrase,
+  type Phrase,
+} from '@/domain/slate/notes';
 import type { Take } from '@/domain/slate/takes';
 import { flushTyping } from '@/store/typing';
 import { space } from '@/theme/metrics';
@@ -33,7 +40,8 @@ interface NoteFieldsProps {
 function NoteFields({ form, phrases }: NoteFieldsProps): ReactNode {
   const notes = useWatch({ control: form.control, name: 'notes' });
   const toggle = (phrase: Phrase): void => {
-    form.fill({ notes: togglePhrase(form.texts().notes, phrase) });
+    const toggled = togglePhrase(form.texts().notes, phrase);
+    form.fill({ notes: phrases.includes('Wild') ? openForTyping(toggled) : toggled });
     flushTyping();
   };
   return (
@@ -84,8 +92,8 @@ export function NoteNextPanel({ slate: { day, state }, onClose }: SlatePanelProp
   const steps = useFormSteps(day.id);
   const form = useAutosaveForm(
     noteForm,
-    { notes: day.nextNote },
-    ({ notes = '' }) => void steps.act(noteNext(notes)),
+    { notes: openForTyping(day.nextNote) },
+    ({ notes = '' }) => void steps.act(noteNext(closeTyping(notes))),
     steps,
   );
   return (
