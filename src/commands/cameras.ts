@@ -4,9 +4,9 @@ import { formatLabel } from '@/domain/cards/file-label';
 import type { Day, FileCount } from '@/domain/records/schemas';
 import {
   nextFreeLetter,
-  onNewCard,
   renameChange,
   renameFault,
+  unusedCard,
   withCamera,
   withoutCamera,
   withRolling,
@@ -81,7 +81,8 @@ export function setCounter(camera: string, count: Partial<FileCount>): Command {
 }
 
 export function newCard(camera: string, first: FileCount): Command {
-  return onLine(camera, (slate, line) =>
-    changing(withCounter(slate.day, line.camera, onNewCard(slate, line, first)), 'New card'),
-  );
+  return onLine(camera, (slate, line) => {
+    const card = unusedCard(slate, line.camera, line.file);
+    return changing(withCounter(slate.day, line.camera, { ...first, card }), 'New card');
+  });
 }

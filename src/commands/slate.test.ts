@@ -116,6 +116,19 @@ describe('cameras', () => {
     expect(phone.nextLabel).toBe('A001C041 B001C009');
   });
 
+  test('a new name goes on to the days added in advance, and the old name’s counter is no longer trusted', async () => {
+    const phone = await Device.shooting(CINEMA);
+    phone.log();
+    const [second, third] = [phone.addDay(), phone.addDay()];
+    await phone.open(second);
+    await phone.do(renameCamera('A', 'Alexa'));
+    phone.log();
+    await phone.open(third);
+    expect(phone.slate.state.lines).toMatchObject([{ camera: 'Alexa', file: { number: 42, checked: true } }]);
+    await phone.open(phone.addDay(phone.project, { camera: 'A' }));
+    expect(flags(phone)).toEqual(['Unchecked']);
+  });
+
   test('a removed camera comes back with its counter, and the last one stays', async () => {
     const phone = await twoCameras();
     await phone.do(switchCamera('A'), removeCamera('B'), removeCamera('A'));

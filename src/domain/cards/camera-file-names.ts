@@ -6,6 +6,7 @@ import { fileKey, formatLabel, stepFile } from './file-label';
 import { lastSegment, withoutLeadIn } from './listing-rows';
 import { indentOf, listFiles } from './listing-text';
 import { readFileName } from './naming-schemes';
+import { hasReel } from './reels';
 
 export type CardReading = { next: FileCount; dropsTime: boolean } | { refusal: string };
 
@@ -53,8 +54,15 @@ export function readCardFile(typed: string, current?: FileCount): CardReading {
   return 'refusal' in listing ? listing : afterNewest(listing.runs, current);
 }
 
+/** `prefix` in the letter case of `known`, if it is the same or is another reel of that camera. */
+function spelledLike(prefix: string, known: string): string | undefined {
+  if (fileKey(prefix) === fileKey(known)) return known;
+  if (!hasReel(known) || cameraOf(prefix) !== cameraOf(known)) return undefined;
+  return known === known.toLowerCase() ? prefix.toLowerCase() : prefix.toUpperCase();
+}
+
 /**
- * A take's file as typed or pasted. A name with the prefix of `known`, in any letter case, gives that
+ * A take's file as typed or pasted. A name like those of `known`, in any letter case, gives that
  * file's label, and is kept as the full name if it says more. Any other text is the label as it stands.
  */
 export function readTypedFile(
@@ -63,9 +71,9 @@ export function readTypedFile(
 ): { label: string; fullName?: string } {
   const name = lastSegment(typed);
   const reading = readFileName(name);
-  if (!known || 'refusal' in reading || fileKey(reading.count.prefix) !== fileKey(known.prefix)) {
-    return { label: typed };
-  }
-  const label = formatLabel({ ...reading.count, prefix: known.prefix });
+  if (!known || 'refusal' in reading) return { label: typed };
+  const prefix = spelledLike(reading.count.prefix, known.prefix);
+  if (prefix === undefined) return { label: typed };
+  const label = formatLabel({ ...reading.count, prefix });
   return fileKey(name) === fileKey(label) || reading.role !== 'clip' ? { label } : { label, fullName: name };
 }

@@ -111,3 +111,43 @@ test('offers nothing for a new prefix, the same number, or a shift out of range'
     expect(offerShifts(phone.slate, take.clips[0], { ...COUNT, ...edit })).toEqual([]);
   }
 });
+
+describe('a missed New card', () => {
+  const SONY = { prefix: 'C', number: 1, padding: 4 };
+  const cards = (phone) => [
+    ...phone.slate.takes.map(({ clips }) => clips[0].card).reverse(),
+    phone.slate.state.lines[0].file.card,
+  ];
+
+  test('a label on the next reel takes the later takes and the counter with it', async () => {
+    const [phone, , second] = await shoot(3, { ...COUNT, prefix: 'A001C' });
+    const offers = correct(phone, second, 'A002C001_250304_R1AB.mxf');
+    expect(offers).toMatchObject([{ opensCard: true }]);
+    await phone.do(shiftFiles(offers[0]));
+    expect(shown(phone)).toBe('A001C042, A002C001, A002C002; next A002C003');
+    expect(phone.take(second).clips[0].fullName).toBe('A002C001_250304_R1AB.mxf');
+  });
+
+  test('a count that starts again goes on a card of its own, from the same-file mark too', async () => {
+    const [phone, , , third] = await shoot(4, SONY);
+    const [typed] = correct(phone, third, 'C0001');
+    await phone.restart();
+    const [offer] = offerShiftsFromSameFile(phone.slate, phone.take(third).clips[0]);
+    expect(offer.moves.map(({ to }) => to)).toEqual(typed.moves.map(({ to }) => to));
+    await phone.do(shiftFiles(offer));
+    expect([shown(phone), cards(phone)]).toEqual(['C0001, C0002, C0001, C0002; next C0003', [1, 1, 2, 2, 2]]);
+    phone.undo();
+    expect(cards(phone)).toEqual([1, 1, 1, 1, 1]);
+  });
+
+  test.each([
+    ['joins the card that was started late', 3, [1, 1, 2, 2, 2, 2]],
+    ['keeps apart from the card after it', 1, [1, 1, 3, 3, 2, 2]],
+  ])('%s', async (_name, number, expected) => {
+    const [phone, , , third] = await shoot(4, SONY);
+    phone.do(newCard('A', { ...SONY, number }));
+    phone.log();
+    await phone.do(shiftFiles(correct(phone, third, 'C0001')[0]));
+    expect(cards(phone)).toEqual(expected);
+  });
+});

@@ -5,12 +5,14 @@ import { LIMITS } from '../records/fields';
 import { lastEditAt } from '../records/edits';
 import { compareDays, oldestFirst } from '../records/order';
 import type { Clip, Day, FileCount } from '../records/schemas';
+import { unusedCard } from '../slate/cameras';
 import { cardFileOf, stepOnCard } from '../slate/logging';
 import type { Slate } from '../slate/slate';
 import { relabelled } from '../slate/take-edits';
 import { cardLog, removedNumbers, type CardLog, type Entry } from './card-log';
 import { withCounter, type CardFile } from './counters';
 import { clipFile, fileKey, formatLabel } from './file-label';
+import { reelOf } from './reels';
 
 /** A clip or a day's counter, and the file that it gets. */
 export type Move = Entry & { to: CardFile };
@@ -19,6 +21,8 @@ export interface Shift {
   camera: string;
   /** Oldest first. */
   moves: readonly Move[];
+  /** New card was missed. The first move is the clip that opens the new card. */
+  opensCard?: boolean;
 }
 
 /** A clip or a counter, at some number. */
@@ -41,8 +45,20 @@ export function reachOfShift(previous: number, later: readonly Numbered[], by: n
   return end < 0 ? later.length : end;
 }
 
+function dayOf(slate: Slate, { dayId }: Clip): Day {
+  return slate.days.find(({ id }) => id === dayId) ?? slate.day;
+}
+
+function samePrefix(a: FileCount, b: FileCount): boolean {
+  return fileKey(a.prefix) === fileKey(b.prefix);
+}
+
+function staysInRange(entries: readonly Entry[], by: number): boolean {
+  return entries.every(({ file }) => file.number + by >= 0 && file.number + by <= LIMITS.number);
+}
+
 function entriesAfter(slate: Slate, { entries }: CardLog, clip: Clip): Entry[] {
-  const day = slate.days.find(({ id }) => id === clip.dayId) ?? slate.day;
+  const day = dayOf(slate, clip);
   return entries.filter((entry) => {
     if (entry.day.id !== day.id) return compareDays(entry.day, day) > 0;
     return entry.clip ? entry.clip.id !== clip.id && oldestFirst(entry.clip, clip) > 0 : entry.checked;
@@ -62,22 +78,60 @@ function shiftsOf(
   // A deleted take leaves a gap that looks like a correction, so there the longer shift is offered too.
   const stop = numbered[reach];
   const unsure = stop && by > 0 && removedNumbers(slate, log).has(stop.number - 1);
-  const inRange = ({ file }: Entry): boolean => file.number + by >= 0 && file.number + by <= LIMITS.number;
   return (unsure ? [later, later.slice(0, reach)] : [later.slice(0, reach)])
-    .filter((moving) => moving.length > 0 && moving.every(inRange))
+    .filter((moving) => moving.length > 0 && staysInRange(moving, by))
     .map((moving) => ({
       camera: log.camera,
       moves: moving.map((entry) => ({ ...entry, to: stepOnCard(entry.file, by) })),
     }));
 }
 
+/** The card after `from`, unless its own count leaves no room for `moved` before it. */
+function cardAfter(slate: Slate, camera: string, from: CardFile, moved: readonly Move[]): number {
+  const highest = moved.reduce((most, { clip, to }) => (clip ? Math.max(most, to.number) : most), 0);
+  const next = { ...from, card: from.card + 1 };
+  const hasRoom = cardLog(slate, camera, next).entries.every(({ file }) => file.number > highest);
+  return hasRoom ? next.card : unusedCard(slate, camera, from);
+}
+
+/** A label on another reel, or one that starts the count again, says that the card was changed before `clip`. */
+function newCardShifts(slate: Slate, log: CardLog, clip: Clip, was: CardFile, now: FileCount): Shift[] {
+  const later = entriesAfter(slate, log, clip);
+  const [first] = log.entries;
+  const restarts =
+    first?.clip &&
+    first.clip.id !== clip.id &&
+    now.number <= first.file.number &&
+    now.number < was.number - 1;
+  const [oldReel, reel] = [was, now].map((file) => reelOf(formatLabel(file))?.toLowerCase());
+  const opens = oldReel ? reel && reel !== oldReel : restarts && samePrefix(was, now);
+  if (!opens) return [];
+
+  const by = now.number - was.number;
+  const moving = [{ clip, day: dayOf(slate, clip), file: was }, ...later];
+  if (!staysInRange(moving, by)) return [];
+  const moves = moving.map((entry) => ({
+    ...entry,
+    to: { ...now, number: entry.file.number + by, card: was.card },
+  }));
+  const card = reel ? was.card : cardAfter(slate, log.camera, was, moves);
+  const onCard = moves.map((move) => ({ ...move, to: { ...move.to, card } }));
+  return [{ camera: log.camera, moves: onCard, opensCard: true }];
+}
+
+function shiftsAfter(slate: Slate, log: CardLog, clip: Clip, was: CardFile, now: FileCount): Shift[] {
+  const by = samePrefix(was, now) ? now.number - was.number : 0;
+  return [
+    ...newCardShifts(slate, log, clip, was, now),
+    ...shiftsOf(slate, log, entriesAfter(slate, log, clip), was.number, by),
+  ];
+}
+
 /** What can follow from correcting `original`'s file to `corrected`, on this day and on later ones. */
 export function offerShifts(slate: Slate, original: Clip, corrected: FileCount | undefined): Shift[] {
   const was = cardFileOf(original);
-  if (!was || !corrected || fileKey(corrected.prefix) !== fileKey(was.prefix)) return [];
-  if (corrected.padding !== was.padding) return [];
-  const log = cardLog(slate, original.camera, was);
-  return shiftsOf(slate, log, entriesAfter(slate, log, original), was.number, corrected.number - was.number);
+  if (!was || corrected?.padding !== was.padding) return [];
+  return shiftsAfter(slate, cardLog(slate, original.camera, was), original, was, corrected);
 }
 
 /**
@@ -93,9 +147,8 @@ export function offerShiftsFromSameFile(slate: Slate, clip: Clip): Shift[] {
   const file = cardFileOf(right);
   if (users.length < 2 || !file) return [];
   const log = cardLog(slate, right.camera, file);
-  const later = entriesAfter(slate, log, right);
-  const was = (later[0]?.file.number ?? file.number + 1) - 1;
-  return shiftsOf(slate, log, later, was, file.number - was);
+  const [next] = entriesAfter(slate, log, right);
+  return next ? shiftsAfter(slate, log, right, stepOnCard(next.file, -1), file) : [];
 }
 
 /** Several shifts of one day's counters, or of several cameras, make one change. */
@@ -108,7 +161,12 @@ export function shiftChange(
   const clips: Clip[] = [];
   for (const { camera, moves } of shifts) {
     for (const { clip, day, to } of moves) {
-      if (clip) clips.push({ ...relabelled(slate.clip(clip.id) ?? clip, formatLabel(to)), ...clipFile(to) });
+      if (clip)
+        clips.push({
+          ...relabelled(slate.clip(clip.id) ?? clip, formatLabel(to)),
+          ...clipFile(to),
+          card: to.card,
+        });
       else days.set(day.id, withCounter(days.get(day.id) ?? held.get(day.id) ?? day, camera, to));
     }
   }

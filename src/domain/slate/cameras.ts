@@ -1,9 +1,10 @@
 import { ownCounter, sameCamera, withCounter, type CardFile } from '../cards/counters';
 import type { Change } from '../records/change';
 import { LIMITS } from '../records/fields';
+import { compareDays } from '../records/order';
 import type { Day, FileCount } from '../records/schemas';
 import { clipsIn, EMPTY_LOG } from './day-log';
-import { camerasOf, keepingFile, proposeFile, withCameras, type Line } from './following';
+import { camerasOf, keepingFile, proposeFile, unitKey, withCameras, type Line } from './following';
 import { lineOf, type Slate } from './slate';
 
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -47,24 +48,43 @@ export function renameFault(slate: Slate, camera: string, name: string): string 
   return hasTakes ? `Another camera ${name} has takes on this day` : undefined;
 }
 
+/** The days added in advance that carry on from this one, with the camera under its new name. */
+function renamedAhead({ day, days }: Slate, camera: string, name: string): Day[] {
+  const later = days.filter((other) => compareDays(other, day) > 0 && unitKey(other) === unitKey(day));
+  const end = later.findIndex((other) => !other.followsCameras || hasChecked(other, camera));
+  return (end < 0 ? later : later.slice(0, end))
+    .filter(({ cameras }) => cameras.length === 1 && cameras.every((own) => sameCamera(own.name, camera)))
+    .map((other) => ({ ...other, cameras: other.cameras.map((own) => ({ ...own, name })) }));
+}
+
+function hasChecked(day: Day, camera: string): boolean {
+  return ownCounter(day, camera)?.standing === 'checked';
+}
+
 /** The same camera under another name: it keeps a checked counter, and this day's clips go with it. */
 export function renameChange(slate: Slate, line: Line, name: string): Change {
-  const { day, state, logs } = slate;
+  const { day, days, state, logs } = slate;
+  // An earlier day's counter under the old name falls behind from here on, so no later day may trust it.
+  const isBehind = days.some((other) => compareDays(other, day) < 0 && hasChecked(other, line.camera));
+  const left = withCounter(day, line.camera, line.file, isBehind ? 'unchecked' : 'proposed');
   const cameras = camerasOf(state.lines.map((other) => (other === line ? { ...line, camera: name } : other)));
-  const renamed = withCameras(withCounter(day, line.camera, line.file, 'proposed'), cameras);
+  const renamed = withCameras(left, cameras);
   const clips = clipsIn(logs.get(day.id) ?? EMPTY_LOG).filter((clip) => sameCamera(clip.camera, line.camera));
   return {
-    days: [line.file.checked ? keepingFile(renamed, name, line.file) : proposing(renamed, name, line.file)],
+    days: [
+      line.file.checked ? keepingFile(renamed, name, line.file) : proposing(renamed, name, line.file),
+      ...renamedAhead(slate, line.camera, name),
+    ],
     clips: clips.map((clip) => ({ ...clip, camera: name })),
   };
 }
 
 /** A card number that the camera has on no day of the project. */
-export function onNewCard({ days }: Slate, { camera, file }: Line, first: FileCount): CardFile {
+export function unusedCard({ days }: Slate, camera: string, file: CardFile): number {
   const counters = days.flatMap((day) => ownCounter(day, camera) ?? []);
   const highest = counters.reduce(
     (most, { card, standing }) => (standing === 'proposed' ? most : Math.max(most, card)),
     file.card,
   );
-  return { ...first, card: Math.min(highest + 1, LIMITS.number) };
+  return Math.min(highest + 1, LIMITS.number);
 }

@@ -7,7 +7,7 @@ import { counted, takeName } from '@/domain/records/wording';
 import type { RepairTask } from './repair-panel';
 import { Finding } from './finding';
 import { PickedRepairs, type CardProps } from './picked-repairs';
-import { cardName, labelAt, labelsAt, matching, runName, takesAt } from './wording';
+import { cardName, labelAt, labelsAt, matching, MISSED_NEW_CARD, runName, takesAt } from './wording';
 
 interface FindingsProps extends CardProps {
   onTask: (task: RepairTask) => void;
@@ -95,8 +95,10 @@ function Before({ card, onRepairs, onTask }: FindingsProps): ReactElement {
 
 function Unlogged({ card, onTask }: FindingsProps): ReactElement {
   const last = card.lineup.slots.findLast(({ clip }) => clip)?.clip;
+  // New card replaces the counter, so nothing is left to show a file that was skipped just before it.
+  const skipped = card.finished ? ' Nothing is needed if you skipped it before New card.' : '';
   const cause = last
-    ? `After ${takeName(last)}. A take was missed, or a stray roll put the count off.`
+    ? `After ${takeName(last)}. A take was missed, or a stray roll put the count off.${skipped}`
     : 'No take is logged on this card.';
   return (
     <Card>
@@ -115,14 +117,14 @@ function Later({ card, onRepairs, onTask }: FindingsProps): ReactElement {
   const { later, finished, repairs } = card;
   const [only] = later.length === 1 ? later : [];
   const cause = finished
-    ? 'A take had no file, or the list is not the whole card.'
+    ? 'The list is not the whole card, or a take had no file.'
     : 'No fault if the list was made first. If not, a take had no file.';
   return (
     <Card>
       <Finding
-        mark={finished ? 'fault' : 'note'}
+        mark={finished ? 'fault' : 'question'}
         title={`${later.length} logged${finished ? ', not on the card' : ' after the card’s last clip'}`}
-        detail={`${takesAt(card, later)}. ${cause}`}
+        detail={`${takesAt(card, later)}. ${cause} ${MISSED_NEW_CARD}`}
       />
       {only && (
         <Row

@@ -36,8 +36,10 @@ function applied({ cards }: Check): string {
   const moves = cards.flatMap(({ lineup }) => lineup.shift.moves);
   const shifted = moves.filter(({ clip }) => clip).length;
   const next = new Set(moves.flatMap(({ clip, to }) => (clip ? [] : formatLabel(to))));
+  const absent = cards.flatMap(({ before, missing, later }) => [...before, ...missing, ...later]).length;
   return [
     matching(matches),
+    absent > 0 && `${counted(absent, 'take')} not on the card`,
     shifted > 0 && `${counted(shifted, 'take')} shifted`,
     next.size > 0 && `next file ${some([...next])}`,
   ]

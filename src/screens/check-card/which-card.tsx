@@ -9,7 +9,7 @@ import type { Candidate, Question } from '@/domain/cards/placing';
 import { counted } from '@/domain/records/wording';
 
 import { Finding } from './finding';
-import { cardName, runName } from './wording';
+import { cardName, MISSED_NEW_CARD, runName } from './wording';
 
 function candidateName({ logs }: Candidate): string {
   const [only] = logs.length === 1 ? logs : [];
@@ -18,9 +18,9 @@ function candidateName({ logs }: Candidate): string {
 
 function candidateDetail({ run, fits }: Question, { takes, matches }: Candidate): string {
   if (fits) return `The list has ${matches} of its ${counted(takes, 'take')}`;
-  return takes > 0
-    ? `Relabel its ${counted(takes, 'take')} with these names`
-    : `Next file ${formatLabel(stepFile(endOfRun(run).last, 1))}`;
+  if (takes === 0) return `Next file ${formatLabel(stepFile(endOfRun(run).last, 1))}`;
+  const relabel = `Relabel its ${counted(takes, 'take')} with these names`;
+  return takes > run.clips.length ? `${relabel}, which are too few. ${MISSED_NEW_CARD}` : relabel;
 }
 
 interface WhichCardProps {

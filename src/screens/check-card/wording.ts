@@ -8,6 +8,8 @@ import { counted, dayName, listed, takeName } from '@/domain/records/wording';
 
 const NAMED = 4;
 
+export const MISSED_NEW_CARD = 'If New card was missed, correct the label of the new card’s first take.';
+
 /** A few items in full, or the first and last of many. */
 export function some(items: readonly string[]): string {
   return items.length <= NAMED ? listed(items) : `${items.slice(0, NAMED - 1).join(', ')} … ${items.at(-1)}`;

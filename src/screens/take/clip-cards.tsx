@@ -21,17 +21,17 @@ import { missedFile } from '@/domain/slate/take-edits';
 import { space } from '@/theme/metrics';
 
 import type { Editing } from './editing';
-import { ShiftOffer, shiftSubject } from './shift-offer';
+import { ShiftOffer, shifted } from './shift-offer';
 
 const LONG_LABEL = 14;
 
 function shiftRows({ conclude, take }: Editing, shifts: readonly Shift[]): ReactElement[] {
-  return shifts.map((shift) => (
+  return shifts.map((shift, at) => (
     <ShiftOffer
-      key={shift.moves.length}
+      key={at}
       dayId={take.dayId}
       shift={shift}
-      onPress={() => conclude(shiftFiles(shift), `Shifted ${shiftSubject(shift)}`)}
+      onPress={() => conclude(shiftFiles(shift), shifted(shift))}
     />
   ));
 }

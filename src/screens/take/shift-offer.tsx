@@ -7,11 +7,15 @@ import { counted, listed } from '@/domain/records/wording';
 
 import { ShiftPreview } from '../check-card/shift-preview';
 
-export function shiftSubject({ moves }: Shift): string {
+function shiftSubject({ moves, opensCard }: Shift): string {
   const takes = moves.filter(({ clip }) => clip).length;
-  return listed(
-    [takes > 0 ? counted(takes, 'later take') : [], takes < moves.length ? 'the counter' : []].flat(),
-  );
+  const moved = counted(takes, opensCard ? 'take' : 'later take');
+  return listed([takes > 0 ? moved : [], takes < moves.length ? 'the counter' : []].flat());
+}
+
+/** For the toast, once it is done. */
+export function shifted(shift: Shift): string {
+  return shift.opensCard ? `Moved ${shiftSubject(shift)} to a new card` : `Shifted ${shiftSubject(shift)}`;
 }
 
 interface ShiftOfferProps {
@@ -22,10 +26,17 @@ interface ShiftOfferProps {
 
 export function ShiftOffer({ shift, dayId, onPress }: ShiftOfferProps): ReactElement {
   const [by = 0] = shift.moves.map(({ file, to }) => to.number - file.number);
-  const title = `Shift ${shiftSubject(shift)} by ${by > 0 ? '+' : '−'}${Math.abs(by)}`;
+  const title = shift.opensCard
+    ? `Move ${shiftSubject(shift)} to a new card`
+    : `Shift ${shiftSubject(shift)} by ${by > 0 ? '+' : '−'}${Math.abs(by)}`;
   return (
     <View>
-      <Row title={title} icon="swap-vertical-bold" ink="action" onPress={onPress} />
+      <Row
+        title={title}
+        icon={shift.opensCard ? 'sd' : 'swap-vertical-bold'}
+        ink="action"
+        onPress={onPress}
+      />
       <ShiftPreview moves={shift.moves} dayId={dayId} underRow />
     </View>
   );
