@@ -109,6 +109,7 @@ export interface FormSteps {
   actWithUndo(command: Command, message: string): Promise<void>;
   /** Puts back everything that the form has done. */
   discard(): void;
+  isDiscarded: boolean;
 }
 
 /** Runs a form's commands, so that its typing is one step to undo and Discard can take it all back. */
@@ -117,7 +118,11 @@ export function useFormSteps(dayId: string): FormSteps {
     const form: FormSteps = {
       act: (command) => act(dayId, command, form),
       actWithUndo: (command, message) => actWithUndo(dayId, command, message, form),
-      discard: () => discard(logbook(), dayId, form),
+      discard: () => {
+        form.isDiscarded = true;
+        discard(logbook(), dayId, form);
+      },
+      isDiscarded: false,
     };
     return form;
   });

@@ -80,7 +80,8 @@ function Editor({ slate, original, onClose }: TakeEditorProps & { slate: Slate }
   useGroupMember(group, form.finish);
   const conclude = (command: Command, message: string): void =>
     group.finish(() => {
-      void steps.actWithUndo(command, message);
+      // The command follows from a correction, which Discard takes back.
+      if (!steps.isDiscarded) void steps.actWithUndo(command, message);
       onClose();
     });
   const editing = { slate, take, steps, group, conclude };
