@@ -1,5 +1,5 @@
 // A take for a clip that is on the card and was never logged. It goes between the takes either side of it.
-import type { Clip, Rating } from '../records/schemas';
+import type { Clip, Day, Rating } from '../records/schemas';
 import type { Position } from '../slate/following';
 import { newClip, onCamera, positionOf, type Context } from '../slate/logging';
 import { sameSetup } from '../slate/setups';
@@ -33,6 +33,12 @@ function gapAt(slate: Slate, { lineup }: CardCheck, number: number): Gap {
     slot?.entry.day.id === dayId ? slot : undefined;
   const takes = [...(slate.logs.get(dayId)?.takes ?? [])].reverse();
   return { before: onDay(before), after: onDay(after), dayId, takes };
+}
+
+/** The day that a take for this clip goes on. */
+export function dayOfAdded(slate: Slate, card: CardCheck, number: number): Day {
+  const { dayId } = gapAt(slate, card, number);
+  return slate.days.find(({ id }) => id === dayId) ?? slate.day;
 }
 
 function lacks(take: Take, camera: string): boolean {

@@ -6,8 +6,9 @@ import { Choice, RATING_OPTIONS } from '@/components/choice';
 import { FormField, useCreateForm } from '@/components/form';
 import { Panel } from '@/components/panel';
 import { Chevron, Row } from '@/components/row';
-import { suggestTake } from '@/domain/cards/added-takes';
+import { dayOfAdded, suggestTake } from '@/domain/cards/added-takes';
 import { takeForm } from '@/domain/records/forms';
+import { dayName } from '@/domain/records/wording';
 import type { Slate } from '@/domain/slate/slate';
 
 import type { CardProps } from './picked-repairs';
@@ -43,6 +44,7 @@ function TakeForm({
         <FormField form={form} name="scene" label="Scene" kind="code" />
         <FormField form={form} name="shot" label="Shot" kind="code" />
         <FormField form={form} name="takeNumber" label="Take" kind="number" />
+        <Row title="Day" value={dayName(dayOfAdded(slate, card, number))} />
       </Card>
     </Panel>
   );
