@@ -2,6 +2,7 @@
 import { groupBy } from '../records/change';
 import { oldestFirst } from '../records/order';
 import type { Clip, Day } from '../records/schemas';
+import { stateOf } from '../slate/following';
 import { cardFileOf, onCamera } from '../slate/logging';
 import { lineOf, type Slate } from '../slate/slate';
 import { cardKey, ownCounter, type CardFile } from './counters';
@@ -40,12 +41,13 @@ export function cardLogKey(camera: string, file: CardFile): string {
   return `${cardKey(onCamera(camera, file))}\0${fileKey(file.prefix)}`;
 }
 
-function counterOn(slate: Slate, day: Day, camera: string): CounterEntry | undefined {
+function counterOn(slate: Slate, day: Day, camera: string, hasClips: boolean): CounterEntry | undefined {
   const own = ownCounter(day, camera);
   if (own && own.standing !== 'proposed') return { day, file: own, checked: own.standing === 'checked' };
-  // A day that follows a checked counter moves with it. A guess has nothing to follow.
-  const shown = day.id === slate.day.id ? lineOf(slate, camera)?.file : undefined;
-  return shown && !shown.checked ? { day, file: shown, checked: false } : undefined;
+  if (!hasClips && day.id !== slate.day.id) return undefined;
+  // A day that follows a checked counter moves with it, unless it was given a clip. A guess has nothing to follow.
+  const shown = lineOf({ state: stateOf(day, slate.days) }, camera)?.file;
+  return shown && (hasClips || !shown.checked) ? { day, file: shown, checked: shown.checked } : undefined;
 }
 
 export function cardLog(slate: Slate, camera: string, file: CardFile): CardLog {
@@ -56,7 +58,7 @@ export function cardLog(slate: Slate, camera: string, file: CardFile): CardLog {
       const own = cardFileOf(clip);
       return own && fileKey(own.prefix) === fileKey(file.prefix) ? [{ clip, day, file: own }] : [];
     });
-    const counter = counterOn(slate, day, camera);
+    const counter = counterOn(slate, day, camera, clips.length > 0);
     return counter && cardLogKey(camera, counter.file) === key ? [...clips, counter] : clips;
   });
   return { key, camera, file, entries };

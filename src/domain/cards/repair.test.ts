@@ -1,11 +1,11 @@
 import { Device } from '@testing/device';
 
-import { addCamera, newCard, setCounter, stepFiles } from '@/commands/cameras';
+import { addCamera, newCard, setCounter, stepFiles, switchCamera } from '@/commands/cameras';
 import { shiftFiles } from '@/commands/cards';
-import { deleteTake, editClip } from '@/commands/takes';
+import { addClip, deleteTake, editClip } from '@/commands/takes';
 
 import { countOf } from './file-label';
-import { offerShifts, offerShiftsFromSameFile } from './repair';
+import { offerShifts, offerShiftsForAdded, offerShiftsFromSameFile } from './repair';
 
 const COUNT = { prefix: 'C', number: 42, padding: 3 };
 
@@ -110,6 +110,18 @@ test('offers nothing for a new prefix, the same number, or a shift out of range'
   for (const edit of [{ prefix: 'D', number: 9 }, {}, { number: 999_999_999 }]) {
     expect(offerShifts(phone.slate, take.clips[0], { ...COUNT, ...edit })).toEqual([]);
   }
+});
+
+test('a clip added for a camera that has sat out the whole day offers to move its counter', async () => {
+  const [phone] = await shoot(0);
+  phone.do(addCamera);
+  phone.log();
+  phone.do(switchCamera('B'));
+  await phone.open(phone.addDay());
+  await phone.do(addClip(phone.log(), 'B'));
+  const [offer] = offerShiftsForAdded(phone.slate, phone.slate.takes[0].clips[1]);
+  await phone.do(shiftFiles(offer));
+  expect(shown(phone)).toBe('C043 C0002; next C044 C0003');
 });
 
 describe('a missed New card', () => {

@@ -61,7 +61,7 @@ function entriesAfter(slate: Slate, { entries }: CardLog, clip: Clip): Entry[] {
   const day = dayOf(slate, clip);
   return entries.filter((entry) => {
     if (entry.day.id !== day.id) return compareDays(entry.day, day) > 0;
-    return entry.clip ? entry.clip.id !== clip.id && oldestFirst(entry.clip, clip) > 0 : entry.checked;
+    return !entry.clip || (entry.clip.id !== clip.id && oldestFirst(entry.clip, clip) > 0);
   });
 }
 
@@ -132,6 +132,15 @@ export function offerShifts(slate: Slate, original: Clip, corrected: FileCount |
   const was = cardFileOf(original);
   if (!was || corrected?.padding !== was.padding) return [];
   return shiftsAfter(slate, cardLog(slate, original.camera, was), original, was, corrected);
+}
+
+/** A clip that was added on a label that the next take or the counter has, pushes those on by one. */
+export function offerShiftsForAdded(slate: Slate, clip: Clip): Shift[] {
+  const file = cardFileOf(clip);
+  if (!file) return [];
+  const log = cardLog(slate, clip.camera, file);
+  const later = entriesAfter(slate, log, clip);
+  return later[0]?.file.number === file.number ? shiftsOf(slate, log, later, file.number - 1, 1) : [];
 }
 
 /**

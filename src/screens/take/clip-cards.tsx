@@ -13,10 +13,10 @@ import { useViewChange } from '@/components/stray-taps';
 import { readTypedFile } from '@/domain/cards/camera-file-names';
 import { sameCamera } from '@/domain/cards/counters';
 import { countOf, formatLabel, readLabel, stepFile } from '@/domain/cards/file-label';
-import { offerShifts, offerShiftsFromSameFile, type Shift } from '@/domain/cards/repair';
+import { offerShifts, offerShiftsForAdded, offerShiftsFromSameFile, type Shift } from '@/domain/cards/repair';
 import { clipForm } from '@/domain/records/forms';
 import type { Clip } from '@/domain/records/schemas';
-import { lineOf, type Slate } from '@/domain/slate/slate';
+import type { Slate } from '@/domain/slate/slate';
 import { missedFile } from '@/domain/slate/take-edits';
 import { space } from '@/theme/metrics';
 
@@ -34,14 +34,6 @@ function shiftRows({ conclude, take }: Editing, shifts: readonly Shift[]): React
       onPress={() => conclude(shiftFiles(shift), shifted(shift))}
     />
   ));
-}
-
-/** A clip that was added on a label that the next take or the counter has, pushes those on by one. */
-function shiftsForAdded(slate: Slate, clip: Clip): Shift[] {
-  const count = countOf(clip);
-  const next = lineOf(slate, clip.camera)?.file;
-  const clashes = slate.index.sharesFile(clip) || (next && formatLabel(next) === clip.fileLabel);
-  return count && clashes ? offerShifts(slate, { ...clip, fileNumber: count.number - 1 }, count) : [];
 }
 
 /** The shifts that follow from a typed label. Until one is typed, those of a file that two takes share. */
@@ -82,7 +74,7 @@ function ClipCard({ editing, clip, isAdded, onRemove }: ClipCardProps): ReactEle
           stacked={original.fileLabel.length > LONG_LABEL}
         />
         {clip.fullName !== null && <Row title="On the card" file={clip.fullName} />}
-        {shiftRows(editing, isAdded ? shiftsForAdded(slate, clip) : corrections)}
+        {shiftRows(editing, isAdded ? offerShiftsForAdded(slate, clip) : corrections)}
         <FormField form={form} name="camera" label="Camera" kind="code" />
         {several && (
           <View style={styles.rating}>
