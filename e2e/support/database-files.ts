@@ -11,6 +11,7 @@ export async function leaveApp(page: Page, site = page.url()): Promise<void> {
   await page.goto(new URL('/metadata.json', site).href);
 }
 
+/** SQLite deletes a journal once it has rolled it back, so there may be no such file. */
 function fileNamed(page: Page, name: string) {
   return page.evaluateHandle(async (path) => {
     const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
@@ -18,14 +19,15 @@ function fileNamed(page: Page, name: string) {
       const handle = entry as FileSystemFileHandle;
       if ((await (await handle.getFile()).slice(0, path.length).text()) === path) return handle;
     }
-    throw new Error(`SQLite has no file ${path}`);
+    return undefined;
   }, `/${name}\0`);
 }
 
-/** The app must not be writing. */
+/** The app must not be writing. A file that is not there reads as empty. */
 export async function readFileOf(page: Page, name: string): Promise<Buffer> {
   const file = await fileNamed(page, name);
   const dataUrl = await file.evaluate(async (handle) => {
+    if (!handle) return '';
     const reader = new FileReader();
     reader.readAsDataURL(await handle.getFile());
     await new Promise((resolve) => reader.addEventListener('loadend', resolve));
@@ -38,6 +40,8 @@ async function writeFileOf(page: Page, name: string, bytes: Uint8Array): Promise
   const file = await fileNamed(page, name);
   await file.evaluate(
     async (handle, { base64, position }) => {
+      if (!handle && !base64) return;
+      if (!handle) throw new Error('The app has not made its database yet.');
       const stream = await handle.createWritable({ keepExistingData: true });
       await stream.truncate(position);
       await stream.write({
