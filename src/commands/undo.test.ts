@@ -84,6 +84,26 @@ describe('after a restart', () => {
     ]);
   });
 
+  test('an undone take gives back its coming note, so a wild line is rated again with no file', async () => {
+    const phone = await Device.shooting(CINEMA);
+    await phone.do(logTake('good'), noteNext('Wild, door'), logTake('bad'));
+    await phone.restart();
+    phone.undo();
+    expect([phone.log().notes, phone.labels]).toEqual(['Wild, door', ['A001C040', '']]);
+    await phone.restart();
+    phone.undo();
+    phone.undo();
+    expect([phone.log().notes, phone.labels]).toEqual(['', ['A001C040']]);
+  });
+
+  test('undoing a take leaves a coming note that was typed since', async () => {
+    const phone = await Device.shooting(CINEMA);
+    await phone.do(noteNext('PU'), logTake('good'), noteNext('Watch the glass'));
+    await phone.restart();
+    phone.undo();
+    expect(phone.slate.day.nextNote).toBe('Watch the glass');
+  });
+
   test.each([
     ['a skip', stepFiles(1), 'A001C042'],
     ['a new card that keeps counting', newCard('A', { ...CINEMA, prefix: 'A002C', number: 41 }), 'A002C041'],

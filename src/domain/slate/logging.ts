@@ -1,11 +1,12 @@
 import { cardKey, withCounter, type CardFile } from '../cards/counters';
 import { clipFile, countOf, formatLabel, NO_FILE, stepFile, stepNumber } from '../cards/file-label';
 import { sameValue, type Change } from '../records/change';
+import { editsOf } from '../records/edits';
 import type { Clip, Day, Rating, Settings } from '../records/schemas';
 import { toStamp, zoneAt } from '../records/stamps';
 import { atPosition, camerasOf, stateOf, withCameras, type Line, type Position } from './following';
-import { hasPhrase } from './notes';
-import { lineOf, movedTo, type Slate } from './slate';
+import { hasPhrase, joinNotes, phrasesIn } from './notes';
+import { lineOf, type Slate } from './slate';
 import { slateKey, type Take } from './takes';
 
 /** What an action needs from the device. */
@@ -129,9 +130,25 @@ function followingAgain({ days }: Slate, day: Day): Day {
   }, day);
 }
 
+/** The note that the take was logged with comes back, unless another has been typed for the coming take. */
+function comingNote({ day, logs }: Slate, take: Take): string {
+  const isOfUndone = logs.get(day.id)?.removed.some((clip) => loggedNote(clip) === day.nextNote);
+  const isTyped = !['', 'MOS'].includes(day.nextNote) && !isOfUndone;
+  return isTyped ? day.nextNote : joinNotes(take.clips.map(loggedNote));
+}
+
+/** Of a note that was edited afterwards, only the phrases that change how a take is logged. */
+function loggedNote(clip: Clip): string {
+  if (editsOf(clip, 'notes').length === 0) return clip.notes;
+  return phrasesIn(clip.notes)
+    .filter((phrase) => phrase === 'MOS' || (phrase === 'Wild' && clip.fileLabel === ''))
+    .join(', ');
+}
+
 /** Undoes a take that the history no longer has. A counter that has moved since the take stays. */
 export function takeBack(slate: Slate, take: Take, now: number): { change: Change; countersStay: boolean } {
-  const day = movingCounters(slate, movedTo(slate, positionOf(take)), take.clips, 1, 0);
+  const before = { ...atPosition(slate.day, positionOf(take)), nextNote: comingNote(slate, take) };
+  const day = movingCounters(slate, before, take.clips, 1, 0);
   return {
     change: {
       clips: removed(take.clips, now),
