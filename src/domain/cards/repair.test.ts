@@ -2,7 +2,7 @@ import { Device } from '@testing/device';
 
 import { addCamera, newCard, setCounter, stepFiles, switchCamera } from '@/commands/cameras';
 import { shiftFiles } from '@/commands/cards';
-import { addClip, deleteTake, editClip } from '@/commands/takes';
+import { addClip, deleteTake, editClip, restoreTake } from '@/commands/takes';
 
 import { countOf } from './file-label';
 import { offerShifts, offerShiftsForAdded, offerShiftsFromSameFile } from './repair';
@@ -32,6 +32,14 @@ test('shifts the later takes and the counter, leaves other cameras alone, and is
   expect(shown(phone)).toBe('C042, C045 C0001, C046 C0002; next C047 C0003');
   phone.undo();
   expect(shown(phone)).toBe('C042, C045 C0001, C044 C0002; next C045 C0003');
+});
+
+test('a deleted take among those shifted has the right label when it is restored', async () => {
+  const [phone, before, wrong, next, , last] = await shoot(5);
+  const deleted = [before, next, last];
+  phone.do(...deleted.map(deleteTake));
+  await phone.do(shiftFiles(correct(phone, wrong, 'C053')[0]), ...deleted.map(restoreTake));
+  expect(shown(phone)).toBe('C042, C053, C054, C055, C056; next C057');
 });
 
 test('stops at a card change, even when the names do not show it', async () => {

@@ -1,15 +1,16 @@
 // A wrong count makes every later label on the card wrong by the same amount. A shift puts them right
 // together. The Take Editor and Check card both work theirs out, show it and apply it from here.
-import { byId, type Change } from '../records/change';
+import { byId, groupBy, type Change } from '../records/change';
 import { LIMITS } from '../records/fields';
 import { lastEditAt } from '../records/edits';
 import { compareDays, oldestFirst } from '../records/order';
 import type { Clip, Day, FileCount } from '../records/schemas';
 import { unusedCard } from '../slate/cameras';
+import { clipsIn, EMPTY_LOG } from '../slate/day-log';
 import { cardFileOf, stepOnCard } from '../slate/logging';
 import type { Slate } from '../slate/slate';
 import { relabelled } from '../slate/take-edits';
-import { cardLog, removedNumbers, type CardLog, type Entry } from './card-log';
+import { cardLog, cardLogKey, removedNumbers, type CardLog, type Entry } from './card-log';
 import { withCounter, type CardFile } from './counters';
 import { clipFile, fileKey, formatLabel } from './file-label';
 import { reelOf } from './reels';
@@ -21,6 +22,8 @@ export interface Shift {
   camera: string;
   /** Oldest first. */
   moves: readonly Move[];
+  /** The clip whose correction it follows from. */
+  after?: Clip;
   /** New card was missed. The first move is the clip that opens the new card. */
   opensCard?: boolean;
 }
@@ -65,14 +68,9 @@ function entriesAfter(slate: Slate, { entries }: CardLog, clip: Clip): Entry[] {
   });
 }
 
-function shiftsOf(
-  slate: Slate,
-  log: CardLog,
-  later: readonly Entry[],
-  previous: number,
-  by: number,
-): Shift[] {
+function shiftsOf(slate: Slate, log: CardLog, after: Clip, previous: number, by: number): Shift[] {
   if (by === 0) return [];
+  const later = entriesAfter(slate, log, after);
   const numbered = later.map(({ clip, file }) => ({ clip, number: file.number }));
   const reach = reachOfShift(previous, numbered, by);
   // A deleted take leaves a gap that looks like a correction, so there the longer shift is offered too.
@@ -82,6 +80,7 @@ function shiftsOf(
     .filter((moving) => moving.length > 0 && staysInRange(moving, by))
     .map((moving) => ({
       camera: log.camera,
+      after,
       moves: moving.map((entry) => ({ ...entry, to: stepOnCard(entry.file, by) })),
     }));
 }
@@ -121,10 +120,7 @@ function newCardShifts(slate: Slate, log: CardLog, clip: Clip, was: CardFile, no
 
 function shiftsAfter(slate: Slate, log: CardLog, clip: Clip, was: CardFile, now: FileCount): Shift[] {
   const by = samePrefix(was, now) ? now.number - was.number : 0;
-  return [
-    ...newCardShifts(slate, log, clip, was, now),
-    ...shiftsOf(slate, log, entriesAfter(slate, log, clip), was.number, by),
-  ];
+  return [...newCardShifts(slate, log, clip, was, now), ...shiftsOf(slate, log, clip, was.number, by)];
 }
 
 /** What can follow from correcting `original`'s file to `corrected`, on this day and on later ones. */
@@ -139,8 +135,8 @@ export function offerShiftsForAdded(slate: Slate, clip: Clip): Shift[] {
   const file = cardFileOf(clip);
   if (!file) return [];
   const log = cardLog(slate, clip.camera, file);
-  const later = entriesAfter(slate, log, clip);
-  return later[0]?.file.number === file.number ? shiftsOf(slate, log, later, file.number - 1, 1) : [];
+  const [next] = entriesAfter(slate, log, clip);
+  return next?.file.number === file.number ? shiftsOf(slate, log, clip, file.number - 1, 1) : [];
 }
 
 /**
@@ -160,6 +156,24 @@ export function offerShiftsFromSameFile(slate: Slate, clip: Clip): Shift[] {
   return next ? shiftsAfter(slate, log, right, stepOnCard(next.file, -1), file) : [];
 }
 
+/** A removed take among those that move keeps its distance from the next, so that it is right if restored. */
+function movesOfRemoved({ logs }: Slate, { camera, moves, after = moves[0]?.clip }: Shift): Move[] {
+  if (!after || !moves[0]) return [];
+  const key = cardLogKey(camera, moves[0].file);
+  const moveOf = new Map(moves.map((move) => [move.clip?.id, move]));
+  return [...groupBy(moves, ({ day }) => day.id)].flatMap(([dayId, onDay]) => {
+    let next = onDay.find(({ clip }) => !clip);
+    const newestFirst = clipsIn(logs.get(dayId) ?? EMPTY_LOG).sort((a, b) => oldestFirst(b, a));
+    return newestFirst.flatMap((clip): Move[] => {
+      const file = cardFileOf(clip);
+      if (!file || cardLogKey(clip.camera, file) !== key) return [];
+      if (clip.removedAt === null) next = moveOf.get(clip.id);
+      if (clip.removedAt === null || !next || oldestFirst(clip, after) <= 0) return [];
+      return [{ clip, day: next.day, file, to: stepOnCard(next.to, file.number - next.file.number) }];
+    });
+  });
+}
+
 /** Several shifts of one day's counters, or of several cameras, make one change. */
 export function shiftChange(
   slate: Slate,
@@ -168,15 +182,15 @@ export function shiftChange(
   const held = byId(slate.days);
   const days = new Map<string, Day>();
   const clips: Clip[] = [];
-  for (const { camera, moves } of shifts) {
-    for (const { clip, day, to } of moves) {
+  for (const shift of shifts) {
+    for (const { clip, day, to } of [...shift.moves, ...movesOfRemoved(slate, shift)]) {
       if (clip)
         clips.push({
           ...relabelled(slate.clip(clip.id) ?? clip, formatLabel(to)),
           ...clipFile(to),
           card: to.card,
         });
-      else days.set(day.id, withCounter(days.get(day.id) ?? held.get(day.id) ?? day, camera, to));
+      else days.set(day.id, withCounter(days.get(day.id) ?? held.get(day.id) ?? day, shift.camera, to));
     }
   }
   return { clips, days: [...days.values()] };

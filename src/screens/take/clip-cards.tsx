@@ -25,7 +25,9 @@ import { ShiftOffer, shifted } from './shift-offer';
 
 const LONG_LABEL = 14;
 
-function shiftRows({ conclude, take }: Editing, shifts: readonly Shift[]): ReactElement[] {
+function shiftRows({ conclude, take, slate }: Editing, shifts: readonly Shift[]): ReactElement[] {
+  // A shift that missed a day still loading would leave that day's labels wrong.
+  if (!slate.days.every(({ id }) => slate.logs.has(id))) return [];
   return shifts.map((shift, at) => (
     <ShiftOffer
       key={at}
