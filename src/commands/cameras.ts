@@ -6,8 +6,8 @@ import {
   nextFreeLetter,
   renameChange,
   renameFault,
-  unusedCard,
   withCamera,
+  withNewCard,
   withoutCamera,
   withRolling,
 } from '@/domain/slate/cameras';
@@ -81,8 +81,5 @@ export function setCounter(camera: string, count: Partial<FileCount>): Command {
 }
 
 export function newCard(camera: string, first: FileCount): Command {
-  return onLine(camera, (slate, line) => {
-    const card = unusedCard(slate, line.camera, line.file);
-    return changing(withCounter(slate.day, line.camera, { ...first, card }), 'New card');
-  });
+  return onLine(camera, (slate, line) => changing(withNewCard(slate, line, first), 'New card'));
 }

@@ -36,6 +36,13 @@ function adding(phone, text, number) {
   return { kind: 'add', number, ...suggestTake(phone.slate, check(phone, text).cards[0], number) };
 }
 
+test('a file skipped just before New card is no fault', async () => {
+  const [phone] = await shoot(2, { prefix: 'A001C', number: 1, padding: 3 });
+  phone.do(stepFiles(1), newCard('A', { prefix: 'A002C', number: 1, padding: 3 }));
+  const [card] = check(phone, [1, 2, 3, 4].map((number) => `A001C00${number}.mxf`).join('\n')).cards;
+  expect([card.skipped, card.unlogged]).toEqual([[3], [4]]);
+});
+
 test('Apply keeps full names, a new label drops one, and Undo takes it all back', async () => {
   const [phone, first] = await shoot(2, { prefix: 'A001C', number: 1, padding: 3 });
   const fullNames = () => phone.slate.takes.map(({ clips }) => clips[0].fullName).reverse();

@@ -91,3 +91,10 @@ export function removedNumbers({ logs }: Slate, { key, entries }: CardLog): Set<
       }),
   );
 }
+
+/** The card's numbers that the slate skipped just before New card. */
+export function numbersSkippedAtEnd({ days }: Slate, { key }: CardLog): number[] {
+  return days
+    .flatMap(({ spareFiles }) => spareFiles)
+    .flatMap((file) => (file.atEnd && cardLogKey(file.camera, file) === key ? [file.number] : []));
+}

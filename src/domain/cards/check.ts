@@ -5,7 +5,7 @@ import type { Clip } from '../records/schemas';
 import { unitKey } from '../slate/following';
 import type { Slate } from '../slate/slate';
 import type { CardClip, Listing } from './card-listing';
-import { cardLogKey, cardLogs, removedNumbers, type CardLog } from './card-log';
+import { cardLogKey, cardLogs, numbersSkippedAtEnd, removedNumbers, type CardLog } from './card-log';
 import { ownCounter } from './counters';
 import { highestLogged, lineUp, liveCounters, picksOf, type Lineup, type Repair } from './lineup';
 import { placeRuns, type Answers, type Placed, type Question } from './placing';
@@ -50,7 +50,7 @@ export interface Check {
   questions: readonly Question[];
 }
 
-function findingsOf(lineup: Lineup, repairs: readonly Repair[], removed: ReadonlySet<number>): Findings {
+function findingsOf(lineup: Lineup, repairs: readonly Repair[], spare: ReadonlySet<number>): Findings {
   const { slots, onCard, first, last } = lineup;
   const logged = slots.flatMap(({ clip, number }) => (clip ? [{ clip, number }] : []));
   const users = groupBy(logged, ({ number }) => String(number));
@@ -65,7 +65,7 @@ function findingsOf(lineup: Lineup, repairs: readonly Repair[], removed: Readonl
   const counted = counters.reduce((most, { number }) => Math.max(most, number), highestLogged(slots));
   // An undone take is under Removed too, and made no file. So Removed counts only where no counter is left to ask.
   const isSkipped = (number: number): boolean =>
-    number < counted || strays.has(number) || (counters.length === 0 && removed.has(number));
+    number < counted || strays.has(number) || (counters.length === 0 && spare.has(number));
   return {
     matches: logged.flatMap((each) => {
       const file = onCard.get(each.number);
@@ -98,7 +98,8 @@ function isFinished({ days }: Slate, { key, camera, entries }: CardLog): boolean
 
 function checkPlaced(slate: Slate, placed: Placed, repairs: readonly Repair[]): CardCheck {
   const lineup = lineUp(placed, repairs, slate.day);
-  const findings = findingsOf(lineup, repairs, removedNumbers(slate, placed.log));
+  const spare = new Set([...removedNumbers(slate, placed.log), ...numbersSkippedAtEnd(slate, placed.log)]);
+  const findings = findingsOf(lineup, repairs, spare);
   return { ...placed, ...findings, repairs, lineup, finished: isFinished(slate, placed.log) };
 }
 

@@ -17,7 +17,7 @@ export interface Revision {
   clips: readonly Versions<Clip>[];
 }
 
-const DAY_FIELDS = Object.values(DAY_EDITS).flat();
+const DAY_FIELDS = [...Object.values(DAY_EDITS).flat(), 'spareFiles'] as const;
 const CLIP_FIELDS = [...CLIP_EDITS, 'filePrefix', 'fileNumber', 'filePadding'] as const;
 
 /** Call it before the change is applied. */

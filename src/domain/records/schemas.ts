@@ -95,7 +95,8 @@ export const counterSchema = fileCountSchema.extend({
   standing: z.enum(['checked', 'unchecked', 'proposed']),
 });
 
-export const cameraFileSchema = counterSchema.omit({ standing: true });
+/** A file with no take that no gap in the count shows: one removed from the start of a card, or skipped at its end. */
+const spareFileSchema = counterSchema.omit({ standing: true }).extend({ atEnd: z.literal(true).optional() });
 
 export const cameraSchema = z.object({ name: camera, rolling: z.boolean() });
 
@@ -143,8 +144,7 @@ export const daySchema = z.object({
   figures: figuresSchema,
   aliases,
   tombstones: z.array(tombstoneSchema),
-  /** Files of takes that other devices removed from the start of a card, where no gap in the count shows them. */
-  spareFiles: z.array(cameraFileSchema).max(LIMITS.spareFiles),
+  spareFiles: z.array(spareFileSchema).max(LIMITS.spareFiles),
   edits,
   createdAt: timestampField,
   updatedAt: timestampField,
@@ -220,7 +220,7 @@ export type Clip = z.infer<typeof clipSchema>;
 export type Camera = z.infer<typeof cameraSchema>;
 export type Description = z.infer<typeof descriptionSchema>;
 export type Edit = z.infer<typeof editSchema>;
-export type CameraFile = z.infer<typeof cameraFileSchema>;
+export type SpareFile = z.infer<typeof spareFileSchema>;
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type DeletedDay = z.infer<typeof deletedDaySchema>;
 export type Figures = Day['figures'];

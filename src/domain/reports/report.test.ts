@@ -128,6 +128,18 @@ describe('files with no take', () => {
     expect((await report(device)).match(/^(\* )?Sc .*/gm)).toHaveLength(2);
   });
 
+  test('include those skipped just before New card, on every device, unless that is undone', async () => {
+    const device = await Device.shooting();
+    const changeCard = newCard('A', { prefix: 'C', number: 1, padding: 4 });
+    device.log();
+    device.do(stepFiles(1), stepFiles(1), stepFiles(1), changeCard);
+    device.undo();
+    device.do(stepFiles(-1), changeCard);
+    const other = await Device.start();
+    await other.import(await device.export());
+    expect([await spare(device), await spare(other, device.dayId)]).toEqual(['C0002, C0003', 'C0002, C0003']);
+  });
+
   test('belong to the day that skipped them', async () => {
     const device = await Device.shooting();
     const firstDay = device.dayId;

@@ -21,14 +21,14 @@ interface Mark {
   dayId: string;
   camera: string;
   file: CardFile;
-  kind: 'take' | 'removed' | 'counter';
+  kind: 'take' | 'removed' | 'skipped' | 'counter';
 }
 
 // A longer jump is a count that started afresh, as from 9999 to 0001, and no files lie in it.
 const LONGEST_RUN = 999;
 
 function marksOf(logged: LoggedDay): Mark[] {
-  const { id: dayId, counters, spareFiles: elsewhere } = logged.day;
+  const { id: dayId, counters, spareFiles: known } = logged.day;
   const ofClips = (clips: readonly Clip[], kind: Mark['kind']): Mark[] =>
     clips.flatMap((clip) => {
       const file = cardFileOf(clip);
@@ -37,7 +37,12 @@ function marksOf(logged: LoggedDay): Mark[] {
   return [
     ...ofClips(filedClips(logged), 'take'),
     ...ofClips(logged.removed, 'removed'),
-    ...elsewhere.map((file): Mark => ({ dayId, camera: file.camera, file, kind: 'removed' })),
+    ...known.map((file): Mark => ({
+      dayId,
+      camera: file.camera,
+      file,
+      kind: file.atEnd ? 'skipped' : 'removed',
+    })),
     ...counters
       .filter(({ standing }) => standing === 'checked')
       .map((file): Mark => ({ dayId, camera: file.camera, file, kind: 'counter' })),
@@ -48,7 +53,7 @@ function marksOf(logged: LoggedDay): Mark[] {
 function gapsBetween(marks: readonly Mark[]): SpareRun[] {
   const removed = new Set(marks.filter(({ kind }) => kind === 'removed').map(({ file }) => file.number));
   const reached = marks
-    .filter(({ kind }) => kind !== 'removed')
+    .filter(({ kind }) => kind === 'take' || kind === 'counter')
     .sort((a, b) => a.file.number - b.file.number);
   let next = reached[0]?.file.number ?? 0;
   while (removed.has(next - 1)) next--;
@@ -60,7 +65,13 @@ function gapsBetween(marks: readonly Mark[]): SpareRun[] {
       runs.push({ dayId, camera, first: { ...file, number: next }, count });
     next = Math.max(next, file.number + (kind === 'take' ? 1 : 0));
   }
-  return runs;
+  const skipped = new Map(
+    marks.flatMap((mark) => (mark.kind === 'skipped' ? [[mark.file.number, mark]] : [])),
+  );
+  const tail = skipped.get(next);
+  let count = 0;
+  while (skipped.has(next + count)) count++;
+  return tail ? [...runs, { dayId: tail.dayId, camera: tail.camera, first: tail.file, count }] : runs;
 }
 
 /** By day. `days` is the whole project, since a card and its gaps run on from one day to the next. */

@@ -2,7 +2,7 @@ import { ownCounter, sameCamera, withCounter, type CardFile } from '../cards/cou
 import type { Change } from '../records/change';
 import { LIMITS } from '../records/fields';
 import { compareDays } from '../records/order';
-import type { Day, FileCount } from '../records/schemas';
+import type { Day, FileCount, SpareFile } from '../records/schemas';
 import { clipsIn, EMPTY_LOG } from './day-log';
 import { camerasOf, keepingFile, proposeFile, unitKey, withCameras, type Line } from './following';
 import { lineOf, type Slate } from './slate';
@@ -87,4 +87,25 @@ export function unusedCard({ days }: Slate, camera: string, file: CardFile): num
     file.card,
   );
   return Math.min(highest + 1, LIMITS.number);
+}
+
+// A longer run is a count that was set afresh, and no files lie in it.
+const MOST_SKIPPED = 99;
+
+/** The files between the card's last take and its counter. */
+function skippedAtEnd({ index }: Slate, { camera, file }: Line): SpareFile[] {
+  const { checked, ...counter } = file;
+  const last = index
+    .clipsOnCard(camera, file)
+    .filter((clip) => clip.filePrefix === file.prefix)
+    .reduce((most, clip) => Math.max(most, clip.fileNumber ?? most), -Infinity);
+  const length = checked && file.number - last - 1 <= MOST_SKIPPED ? file.number - last - 1 : 0;
+  return Array.from({ length }, (_, at) => ({ ...counter, camera, number: last + 1 + at, atEnd: true }));
+}
+
+/** The counter leaves the old card, so the day keeps what only that counter knew. */
+export function withNewCard(slate: Slate, line: Line, first: FileCount): Day {
+  const spareFiles = [...slate.day.spareFiles, ...skippedAtEnd(slate, line)].slice(0, LIMITS.spareFiles);
+  const card = unusedCard(slate, line.camera, line.file);
+  return withCounter({ ...slate.day, spareFiles }, line.camera, { ...first, card });
 }

@@ -3,14 +3,14 @@
 import { cardKey } from '../cards/counters';
 import { fileKey } from '../cards/file-label';
 import { LIMITS } from '../records/fields';
-import type { CameraFile, Clip, Day } from '../records/schemas';
+import type { SpareFile, Clip, Day } from '../records/schemas';
 import { cardFileOf, onCamera } from '../slate/logging';
 
-function countKey(file: CameraFile): string {
+function countKey(file: SpareFile): string {
   return `${cardKey(onCamera(file.camera, file))}\0${fileKey(file.prefix)}`;
 }
 
-function filesOf(clips: readonly Clip[]): CameraFile[] {
+function filesOf(clips: readonly Clip[]): SpareFile[] {
   return clips.flatMap((clip) => {
     const file = cardFileOf(clip);
     return file && clip.camera ? [{ ...file, camera: clip.camera }] : [];
@@ -18,7 +18,7 @@ function filesOf(clips: readonly Clip[]): CameraFile[] {
 }
 
 /** The files of the day's removed clips that come before every take and counter on their card. */
-export function removedFromCardStarts(day: Day, clips: readonly Clip[]): CameraFile[] {
+export function removedFromCardStarts(day: Day, clips: readonly Clip[]): SpareFile[] {
   const removed = filesOf(clips.filter(({ removedAt }) => removedAt !== null));
   if (removed.length === 0) return [];
   const standing = filesOf(clips.filter(({ removedAt }) => removedAt === null));
@@ -31,8 +31,8 @@ export function removedFromCardStarts(day: Day, clips: readonly Clip[]): CameraF
 }
 
 /** The day is returned as it is if it had them all. */
-export function withSpareFiles(day: Day, files: readonly CameraFile[]): Day {
-  const keyOf = (file: CameraFile): string => `${countKey(file)}\0${file.number}`;
+export function withSpareFiles(day: Day, files: readonly SpareFile[]): Day {
+  const keyOf = (file: SpareFile): string => `${countKey(file)}\0${file.number}\0${file.atEnd}`;
   const known = new Set(day.spareFiles.map(keyOf));
   const added = new Map(
     files.flatMap((file) => (known.has(keyOf(file)) ? [] : [[keyOf(file), file] as const])),
