@@ -39,8 +39,6 @@ const UNUSED = {
   ]),
   // The project list is a grid of one column.
   'react-native-sortables': inBothBuilds(['components/SortableFlex.', 'providers/flex/'], 'dist/module'),
-  // The app draws its shapes in code, with no filters.
-  'react-native-svg': inBothBuilds(['elements/filters/', 'xml.']),
   // Translations (English is imported by itself), and schemas turned into or made from other forms.
   zod: [
     'v4/locales/index.',

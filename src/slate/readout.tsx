@@ -1,32 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import type { Position } from '@/domain/slate/following';
 import { emsOf } from '@/theme/fit-readout';
 import { radius, space, TARGET } from '@/theme/metrics';
-import { themed, usePalette } from '@/theme/theme';
+import { themed } from '@/theme/theme';
 
 import { CameraLine, type ShownLine } from './camera-line';
-import { STRIPES } from './geometry';
 import type { OnOpen } from './open-panel';
 import { Cell, useReadoutStyles } from './readout-cell';
+import { Stripes } from './stripes';
 
 const NARROWEST = TARGET + space.m;
 // The file cell must also hold its caption and a flag.
 const LEAST_FILE = 210;
-
-function Stripes({ width }: { width: number }): ReactElement {
-  const bars = Array.from(
-    { length: Math.ceil(width / 48) + 1 },
-    (_, index) => `M${index * 48 + 8} 0h24l-8 ${STRIPES}h-24z`,
-  );
-  return (
-    <Svg aria-hidden width={width} height={STRIPES}>
-      <Path d={bars.join('')} fill={usePalette().stripe} />
-    </Svg>
-  );
-}
 
 /** Shares a row out by the length of its values. `usual` is the ems that a cell keeps however short its value. */
 function share(width: number, cells: [value: string, usual: number][]): number[] {
