@@ -133,7 +133,7 @@ test('cameras, Undo and Check card’s Apply survive a full disk', async ({ app 
 
   await app.tap('Day menu', 'Check card');
   await app.fill({ 'Files on the card': 'A001C001.mov\nA001C002.mov' });
-  await app.tap('The stray roll was earlier');
+  await app.tap('Find the stray roll');
   await app.page.getByRole('checkbox', { name: 'A001C001' }).click();
   await app.tap('Done');
   await survives(app, () => app.tap('Apply'), day(['A001C003', 'B001C002'], '1 T1 GOOD A001C002 B001C001'));

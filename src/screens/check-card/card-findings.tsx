@@ -95,10 +95,8 @@ function Before({ card, onRepairs, onTask }: FindingsProps): ReactElement {
 
 function Unlogged({ card, onTask }: FindingsProps): ReactElement {
   const last = card.lineup.slots.findLast(({ clip }) => clip)?.clip;
-  // New card replaces the counter, so nothing is left to show a file that was skipped just before it.
-  const skipped = card.finished ? ' Nothing is needed if you skipped it before New card.' : '';
   const cause = last
-    ? `After ${takeName(last)}. A take was missed, or a stray roll put the count off.${skipped}`
+    ? `After ${takeName(last)}. A take was missed, or a stray roll put the count off.`
     : 'No take is logged on this card.';
   return (
     <Card>
