@@ -1,5 +1,5 @@
 // A command is one thing that a user can do to a day. It only works out a change; `perform` applies it.
-import type { Change } from '@/domain/records/change';
+import { assertValid, type Change } from '@/domain/records/change';
 import { joinRevisions } from '@/domain/records/revisions';
 import type { Context } from '@/domain/slate/logging';
 import type { Slate } from '@/domain/slate/slate';
@@ -55,4 +55,11 @@ export async function perform(
     histories: joined && changesNothing(book, step) ? earlier : withStep(earlier, step),
   });
   return { step, spoken: outcome.spoken };
+}
+
+/** Works a command out and throws the result away, so that its code has loaded before the first real tap. */
+export function rehearse(book: Logbook, dayId: string, command: Command): void {
+  const slate = book.slateOf(dayId);
+  const outcome = slate && command(slate, book.context());
+  if (outcome) assertValid(book.stamped(outcome.change));
 }

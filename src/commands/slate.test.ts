@@ -15,7 +15,7 @@ import {
   stepFiles,
   switchCamera,
 } from './cameras';
-import { perform } from './command';
+import { perform, rehearse } from './command';
 import { editSettings } from './projects';
 import { describeSetup, goTo, logTake, newSetup, nextShot, noteNext } from './slate';
 import { addClip, editClip, rateTake, removeClip, reslate } from './takes';
@@ -240,4 +240,11 @@ test('takes under the wrong slate follow the first, with the slate and their num
     ['1', 1, 2],
   ]);
   expect(phone.slate.state).toMatchObject({ scene: '2', takeNumber: 4 });
+});
+
+test('rehearsing a take changes nothing', async () => {
+  const phone = await Device.shooting();
+  const before = [phone.book.state, await phone.stored()];
+  rehearse(phone.book, phone.dayId, logTake('good'));
+  expect([phone.book.state, await phone.stored()]).toEqual(before);
 });

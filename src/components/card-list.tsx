@@ -25,6 +25,7 @@ function isInView<T>(list: FlashListRef<T>, index: number): boolean {
   return top >= 0 && top + row.height <= list.getWindowSize().height;
 }
 
+const FAR = 20;
 const REVEAL_TRIES = 3;
 
 /** FlashList goes by estimates for the rows that it has not drawn, so a long jump can miss. */
@@ -64,6 +65,8 @@ export function CardList<T>({
           {renderRow(item)}
         </CardSlice>
       )}
+      // Scrolling a long way would draw several screenfuls on the way.
+      initialScrollIndex={inView > FAR ? inView - 2 : undefined}
       onLoad={() => inView > 0 && void reveal(list, inView)}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={empty}

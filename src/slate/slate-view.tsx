@@ -2,6 +2,8 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { rehearse } from '@/commands/command';
+import { logTake } from '@/commands/slate';
 import { NOT_SAVED } from '@/components/badge';
 import { useToasts } from '@/components/toast';
 import { useNow } from '@/components/use-now';
@@ -10,6 +12,7 @@ import { dayName } from '@/domain/records/wording';
 import { rollingLines } from '@/domain/slate/logging';
 import { nextUnusedShot, type Slate } from '@/domain/slate/slate';
 import { useIsUnsaved } from '@/store/hooks';
+import { logbook } from '@/store/launch';
 import { verticalGradient } from '@/theme/gradient';
 import { radius } from '@/theme/metrics';
 import { themed } from '@/theme/theme';
@@ -22,6 +25,9 @@ import type { OnOpen } from './open-panel';
 import { Readout } from './readout';
 import { TakeList, type TakeListRef } from './take-list';
 import { TopBar } from './top-bar';
+
+// After the slate is drawn, and before a thumb can reach a key.
+const REHEARSAL_MS = 100;
 
 export function SlateView({ slate, onOpen }: { slate: Slate; onOpen: OnOpen }): ReactElement {
   const styles = useStyles();
@@ -56,6 +62,10 @@ export function SlateView({ slate, onOpen }: { slate: Slate; onOpen: OnOpen }): 
   useEffect(() => {
     if (hasOffer) list.current?.showTop();
   }, [hasOffer]);
+  useEffect(() => {
+    const timer = setTimeout(() => rehearse(logbook(), dayId, logTake('good')), REHEARSAL_MS);
+    return () => clearTimeout(timer);
+  }, [dayId]);
   useEffect(() => () => useToasts.setState({ ceiling: undefined }), []);
 
   const topBar = (

@@ -22,7 +22,8 @@ export interface TakeListRef {
 }
 
 // In screenfuls of the list. Each new take moves every row that is drawn, so few are drawn ahead until it scrolls.
-const DRAWN = { atTop: 2, scrolled: 9 };
+const DRAWN = { atTop: 2, scrolled: 5 };
+const ROWS_A_FRAME = 4;
 
 function keyOf({ id }: Take): string {
   return id;
@@ -101,6 +102,7 @@ export function TakeList({ ref, slate, width, header, onOpen }: TakeListProps): 
           scrollEventThrottle={16}
           initialNumToRender={Math.ceil(height / 2 / TARGET)}
           windowSize={scrolled ? DRAWN.scrolled : DRAWN.atTop}
+          maxToRenderPerBatch={ROWS_A_FRAME}
           ListHeaderComponent={header}
           ListEmptyComponent={Empty}
           ListFooterComponent={ToastClearance}

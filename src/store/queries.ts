@@ -14,7 +14,8 @@ export type StoredDay = Omit<Day, 'figures'> & { figures: Figures | null };
 /** Everything but the clips. */
 export function selectLibrary(db: Database): Promise<[Settings[], Project[], StoredDay[]]> {
   const parts = [settingsTable.select, projectsTable.select, daysTable.select];
-  return selectJson(db, `SELECT json_array(${parts.map((part) => `json((${part}))`).join()})`);
+  // Joined as text, which spares SQLite parsing it all again.
+  return selectJson(db, `SELECT '[' || ${parts.map((part) => `(${part})`).join(" || ',' || ")} || ']'`);
 }
 
 const ONE_OF = 'IN (SELECT value FROM json_each(?))';

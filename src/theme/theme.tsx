@@ -33,10 +33,12 @@ export function usePalette(): Palette {
   return useContext(PaletteContext);
 }
 
-/** Builds a style sheet once for each theme, and returns the hook that picks between them. */
+/** Returns a hook for the theme's style sheet, which is built at its first use. */
 export function themed<T extends StyleSheet.NamedStyles<T>>(build: (palette: Palette) => T): () => T {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const sheets: { light?: T; dark?: T } = {};
+  const sheetFor = (palette: Palette): T =>
+    (sheets[palette.isDark ? 'dark' : 'light'] ??= StyleSheet.create(build(palette)));
   return function useStyles() {
-    return usePalette().isDark ? sheets.dark : sheets.light;
+    return sheetFor(usePalette());
   };
 }

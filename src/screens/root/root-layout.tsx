@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { DialogHost } from '@/components/dialog';
-import { ICON_FONT } from '@/components/icon';
 import { StrayTapGuard } from '@/components/stray-tap-guard';
 import { ToastHost } from '@/components/toast-host';
 import { Waiting } from '@/components/waiting';
@@ -19,12 +18,12 @@ import { swipeBackOptions } from '@/platform/swipe-back';
 import { useLogbook } from '@/store/hooks';
 import { logbook, useLaunch } from '@/store/launch';
 import { flushTyping } from '@/store/typing';
-import { FONT_FILES } from '@/theme/fonts';
 import { ThemeProvider, usePalette } from '@/theme/theme';
 
 import { reviewFile } from '../import/start-import';
 import { CrashScreen } from '../trouble/crash-screen';
 import { LaunchTrouble } from '../trouble/launch-trouble';
+import { ALL_FONTS } from './font-files';
 
 function saveEverything(): void {
   flushTyping();
@@ -69,7 +68,7 @@ function OpenApp(): ReactElement {
 
 /** The splash stays until the fonts and the stored theme are in, so the wrong theme never shows. */
 export function RootLayout(): ReactElement {
-  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
+  const [fontsLoaded, fontError] = useFonts(ALL_FONTS);
   const launch = useLaunch();
   const waiting = launch.status === 'opening' || !(fontsLoaded || fontError);
   useEffect(() => {
