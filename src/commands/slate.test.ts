@@ -248,3 +248,18 @@ test('rehearsing a take changes nothing', async () => {
   rehearse(phone.book, phone.dayId, logTake('good'));
   expect([phone.book.state, await phone.stored()]).toEqual(before);
 });
+
+test('a camera that was renamed here while another device logged on it warns of the used file', async () => {
+  const phone = await Device.shooting();
+  const other = await Device.start(phone.clock);
+  phone.log();
+  await other.import(await phone.export());
+  await other.open({ id: phone.dayId });
+  other.log();
+  other.log();
+  await phone.do(renameCamera('A', 'Main'));
+  await phone.import(await other.export());
+  expect(fileWarnings(phone.slate, phone.slate.state.lines[0])).toMatchObject([
+    { camera: 'Main', flag: 'Used', remedy: { number: 4 } },
+  ]);
+});

@@ -1,12 +1,14 @@
 import { cardKey, ownCounter } from '../cards/counters';
 import { formatLabel, outgrowsDigits, stepNumber } from '../cards/file-label';
 import { rollOver } from '../cards/reels';
+import { counterField } from '../records/edited-fields';
+import { editsOf } from '../records/edits';
 import { compareDays } from '../records/order';
-import type { FileCount } from '../records/schemas';
+import type { Edit, FileCount } from '../records/schemas';
 import { counted, dayName, setupName } from '../records/wording';
 import type { Line, Position } from './following';
 import { onCamera } from './logging';
-import { nextUnusedShot, type Slate } from './slate';
+import { lineOf, nextUnusedShot, type Slate } from './slate';
 
 export interface Offer {
   text: string;
@@ -54,17 +56,32 @@ function nextFree({ day, days, index }: Slate, { camera, file }: Line): FileCoun
   return { prefix: file.prefix, padding: file.padding, number: stepNumber(number, 0) };
 }
 
+/**
+ * The camera's name before a rename, if another device has counted under it too. A rename is known by
+ * its edit of both counters in one instant.
+ */
+function formerNames(slate: Slate, camera: string): string[] {
+  const editsFor = (name: string): readonly Edit[] => editsOf(slate.day, counterField(name));
+  const isShared = ({ by, at }: Edit): boolean =>
+    editsFor(camera).some((own) => own.by === by && own.at === at);
+  return slate.day.counters
+    .map((counter) => counter.camera)
+    .filter((name) => !lineOf(slate, name) && editsFor(name).length > 1 && editsFor(name).some(isShared));
+}
+
 export function fileWarnings(slate: Slate, line: Line): Warning[] {
   const { camera, file } = line;
   const label = formatLabel(file);
   const subject = slate.state.lines.length > 1 ? `${label} on camera ${camera}` : label;
   const warnings: Warning[] = [];
 
-  const user = slate.index.firstUserOf(camera, file);
+  const [user] = [camera, ...formerNames(slate, camera)].flatMap(
+    (name) => slate.index.firstUserOf(name, file) ?? [],
+  );
   if (user) {
     const usedOn = slate.days.find(({ id }) => id === user.dayId) ?? slate.day;
     const text = `${subject} is already used on ${dayName(usedOn)}`;
-    warnings.push({ camera, flag: 'Used', text, remedy: nextFree(slate, line) });
+    warnings.push({ camera, flag: 'Used', text, remedy: nextFree(slate, { ...line, camera: user.camera }) });
   }
   if (outgrowsDigits(file)) {
     const text = `${subject} has outgrown ${counted(file.padding, 'digit')}. Check the camera.`;
