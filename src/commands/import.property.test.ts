@@ -45,6 +45,16 @@ const steps = fc.array(
   { maxLength: 90, size: 'max' },
 );
 
+// Chance seldom finds this: a deleted day and a live one end up with the same id.
+const DELETED_BESIDE_ITS_COPY = [
+  [0, 'log', 0],
+  [0, 'send', 0],
+  [0, 'undo', 0],
+  [0, 'sendAsCopy', 1],
+  [1, 'deleteDay', 0],
+  [2, 'send', 1],
+];
+
 const sorted = (items) =>
   items
     .map((item) => JSON.stringify(item))
@@ -217,7 +227,7 @@ test(
           for (const device of crew.devices) device.db.close();
         }
       }),
-      RUNS,
+      { ...RUNS, examples: [[DELETED_BESIDE_ITS_COPY]] },
     ),
   3_600_000,
 );

@@ -95,15 +95,14 @@ function pairingsById(
     const links = ids.flatMap((id) =>
       (here.get(id) ?? []).slice(0, MOST_DAYS_AN_ID).map((candidate) => ({ id, candidate })),
     );
-    return [...groupBy(links, ({ candidate }) => candidate.ids[0]!)].map(([ownId, common]): Pairing => {
-      const { candidate } = common[0]!;
+    return [...groupBy(links, ({ candidate }) => candidate)].map(([candidate, common]): Pairing => {
       const { day } = candidate;
       const { clips = 0, unmoved = 0 } = shared.get(arriving)?.get(candidate) ?? {};
       const leadsNowhereElse = common.some(
         ({ id }) => here.get(id)?.length === 1 && inFile.get(id)?.length === 1,
       );
       // A file that has not heard of a copy comes from where the copy did.
-      const isUnheardOfCopy = !inFile.has(ownId);
+      const isUnheardOfCopy = !inFile.has(candidate.ids[0]!);
       const strength = [
         unmoved > 0,
         leadsNowhereElse,
