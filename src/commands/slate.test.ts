@@ -263,3 +263,16 @@ test('a camera that was renamed here while another device logged on it warns of 
     { camera: 'Main', flag: 'Used', remedy: { number: 4 } },
   ]);
 });
+
+test('a day that is shot after a later one asks for its next file to be checked', async () => {
+  const phone = await Device.shooting();
+  const flags = () => fileWarnings(phone.slate, phone.slate.state.lines[0]).map(({ flag }) => flag);
+  phone.log();
+  const [postponed, later] = [phone.addDay(), phone.addDay()];
+  await phone.open(postponed);
+  expect(flags()).toEqual([]);
+  await phone.open(later);
+  await phone.do(newCard('A', { prefix: 'C', number: 1, padding: 4 }), logTake('good'));
+  await phone.open(postponed);
+  expect(flags()).toEqual(['Unchecked']);
+});

@@ -4,9 +4,10 @@ import { rollOver } from '../cards/reels';
 import { counterField } from '../records/edited-fields';
 import { editsOf } from '../records/edits';
 import { compareDays } from '../records/order';
-import type { Edit, FileCount } from '../records/schemas';
+import type { Day, Edit, FileCount } from '../records/schemas';
 import { counted, dayName, setupName } from '../records/wording';
-import type { Line, Position } from './following';
+import { hasChecked } from './cameras';
+import { unitKey, type Line, type Position } from './following';
 import { onCamera } from './logging';
 import { lineOf, nextUnusedShot, type Slate } from './slate';
 
@@ -69,6 +70,15 @@ function formerNames(slate: Slate, camera: string): string[] {
     .filter((name) => !lineOf(slate, name) && editsFor(name).length > 1 && editsFor(name).some(isShared));
 }
 
+/** A day that is shot out of order follows a counter that the camera has since left behind. */
+function isOvertaken({ day, days }: Slate, camera: string): boolean {
+  const isLater = (other: Day): boolean => compareDays(other, day) > 0 && unitKey(other) === unitKey(day);
+  return (
+    !hasChecked(day, camera) &&
+    days.some((other) => other.figures.takeCount > 0 && isLater(other) && hasChecked(other, camera))
+  );
+}
+
 export function fileWarnings(slate: Slate, line: Line): Warning[] {
   const { camera, file } = line;
   const label = formatLabel(file);
@@ -87,7 +97,7 @@ export function fileWarnings(slate: Slate, line: Line): Warning[] {
     const text = `${subject} has outgrown ${counted(file.padding, 'digit')}. Check the camera.`;
     warnings.push({ camera, flag: 'Overflow', text, remedy: rollOver(file) });
   }
-  if (!file.checked) {
+  if (!file.checked || (!user && isOvertaken(slate, camera))) {
     warnings.push({ camera, flag: 'Unchecked', text: `Check that camera ${camera}’s next file is ${label}` });
   }
   return warnings;

@@ -57,7 +57,7 @@ function renamedAhead({ day, days }: Slate, camera: string, name: string): Day[]
     .map((other) => ({ ...other, cameras: other.cameras.map((own) => ({ ...own, name })) }));
 }
 
-function hasChecked(day: Day, camera: string): boolean {
+export function hasChecked(day: Day, camera: string): boolean {
   return ownCounter(day, camera)?.standing === 'checked';
 }
 
