@@ -15,6 +15,12 @@ export class File extends Entry {
   get size() {
     return disk.get(this.uri)?.length ?? 0;
   }
+  get exists() {
+    return disk.has(this.uri);
+  }
+  textSync() {
+    return disk.get(this.uri);
+  }
   create({ overwrite }) {
     if (disk.has(this.uri) && !overwrite) throw new Error('File already exists');
   }

@@ -7,6 +7,8 @@ import { Platform } from 'react-native';
 
 jest.mock('expo-file-system', () => jest.requireActual('@testing/disk'));
 
+const copies = () => [...disk.keys()].filter((uri) => !uri.endsWith('/install-id'));
+
 const PICKED = Platform.select({
   ios: 'file:///private/app/tmp/app.takelog-Inbox/picked',
   android: 'content://mail/Inbox/1',
@@ -58,12 +60,12 @@ test('an export stays while another app may be reading it, and is deleted an hou
   await startOnProject();
   await tap('Export report', 'Share');
   await setAppState('background');
-  expect([...disk.keys()]).toEqual([shareAsync.mock.lastCall[0]]);
+  expect(copies()).toEqual([shareAsync.mock.lastCall[0]]);
 
   jest.setSystemTime(Date.now() + 3_600_000);
   await tap('Share');
   await setAppState('active');
-  expect([...disk.keys()]).toEqual([shareAsync.mock.lastCall[0]]);
+  expect(copies()).toEqual([shareAsync.mock.lastCall[0]]);
 });
 
 test('a share sheet that fails says so', async () => {
@@ -84,7 +86,7 @@ test('a picked file with a byte-order mark is reviewed and applied', async () =>
   await settle();
   expect(screen.getByTestId('import-summary')).toHaveTextContent(/3 items added/);
   expect(db.dump().takes[0].notes).toBe('Café 夜');
-  expect([...disk.keys()]).toEqual(LEFT_AFTER_PICKING);
+  expect(copies()).toEqual(LEFT_AFTER_PICKING);
 });
 
 test('a large file is refused unread, even when the picker gives no size', async () => {
@@ -92,7 +94,7 @@ test('a large file is refused unread, even when the picker gives no size', async
   await pick('clip.takelog', new Uint8Array(21 * 1024 * 1024), 0);
   expect(screen.getByTestId('toast')).toHaveTextContent(/isn't a valid project file.*20 MB/);
   expect(reads).toEqual([]);
-  expect([...disk.keys()]).toEqual(LEFT_AFTER_PICKING);
+  expect(copies()).toEqual(LEFT_AFTER_PICKING);
 });
 
 test('cancelling the picker does nothing', async () => {

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { installId } from '@/platform/install-id';
 import { openDatabase } from '@/platform/sqlite';
 
 import { Logbook } from './logbook';
@@ -23,7 +24,7 @@ export async function launch(): Promise<void> {
   try {
     const db = await openDatabase(() => show({ status: 'other-tab' }));
     const onUpgrade = (done: number): void => show({ status: 'upgrading', done });
-    show({ status: 'ready', logbook: await Logbook.open(db, { onUpgrade }) });
+    show({ status: 'ready', logbook: await Logbook.open(db, { onUpgrade, installId: installId() }) });
   } catch (error) {
     show(
       error instanceof NewerDatabaseError

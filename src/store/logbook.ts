@@ -38,6 +38,7 @@ export interface LogbookState extends Library {
 
 interface Options {
   clock?: () => number;
+  installId?: string;
   onUpgrade?: (done: number) => void;
 }
 
@@ -71,6 +72,7 @@ export class Logbook {
     db: Database,
     library: Library,
     readonly now: () => number,
+    private readonly installId?: string,
   ) {
     const start = {
       ...library,
@@ -88,9 +90,9 @@ export class Logbook {
 
   static async open(
     db: Database,
-    { clock = () => Date.now(), onUpgrade = () => {} }: Options = {},
+    { clock = () => Date.now(), installId, onUpgrade = () => {} }: Options = {},
   ): Promise<Logbook> {
-    return new Logbook(db, await openLibrary(db, clock(), onUpgrade), clock);
+    return new Logbook(db, await openLibrary(db, clock(), onUpgrade), clock, installId);
   }
 
   get state(): LogbookState {
@@ -102,7 +104,7 @@ export class Logbook {
   }
 
   author(): Author {
-    return { deviceId: this.state.settings.deviceId, now: this.now() };
+    return { deviceId: this.state.settings.deviceId, installId: this.installId, now: this.now() };
   }
 
   /** Covers the project's days that are loaded. */

@@ -9,6 +9,8 @@ export type Stamped = Project | Day | Clip;
 
 export interface Author {
   deviceId: string;
+  /** Signs edits in its place, where two devices could have one id. */
+  installId?: string;
   now: number;
 }
 
@@ -35,10 +37,10 @@ export function inDeviceOrder(edits: Iterable<Edit>): Edit[] {
 export function withEdits<T extends Stamped>(
   record: T,
   names: readonly string[],
-  { deviceId, now }: Author,
+  { deviceId, installId = deviceId, now }: Author,
 ): T {
   if (names.length === 0) return record;
-  const by = deviceId.slice(-TAG_LENGTH);
+  const by = installId.slice(-TAG_LENGTH);
   const edits = { ...record.edits };
   for (const name of names) {
     const earlier = editsOf(record, name);
