@@ -45,15 +45,18 @@ const steps = fc.array(
   { maxLength: 90, size: 'max' },
 );
 
-// Chance seldom finds this: a deleted day and a live one end up with the same id.
-const DELETED_BESIDE_ITS_COPY = [
-  [0, 'log', 0],
-  [0, 'send', 0],
-  [0, 'undo', 0],
-  [0, 'sendAsCopy', 1],
-  [1, 'deleteDay', 0],
-  [2, 'send', 1],
-];
+// Runs that chance seldom finds. Each step is a device, what it does, and its pick.
+const RARE_RUNS = [
+  // A deleted day and a live one end up with the same id.
+  '0 log 0, 0 send 0, 0 undo 0, 0 sendAsCopy 1, 1 deleteDay 0, 2 send 1',
+  // A deleted day is brought back after a take that it had removed.
+  '0 log 0, 0 send 1, 1 log 0, 0 undo 0, 1 sendAsCopy 1, 0 send 0, 1 deleteDay 0, 2 removeClip 0, 2 send 1',
+].map((run) => [
+  run
+    .split(', ')
+    .map((step) => step.split(' '))
+    .map(([who, step, pick]) => [Number(who), step, Number(pick)]),
+]);
 
 const sorted = (items) =>
   items
@@ -227,7 +230,7 @@ test(
           for (const device of crew.devices) device.db.close();
         }
       }),
-      { ...RUNS, examples: [[DELETED_BESIDE_ITS_COPY]] },
+      { ...RUNS, examples: RARE_RUNS },
     ),
   3_600_000,
 );

@@ -63,14 +63,17 @@ function planDays(
   });
 }
 
-/** A day that is brought back takes its removals with it. */
-function absentClips(planned: readonly PlannedDay[], { projects, days }: Holdings): Absent {
+/** A day that is brought back takes its removals with it, but for those of clips that have come back since. */
+function absentClips(planned: readonly PlannedDay[], { projects, days, clips }: Holdings): Absent {
   const restored = new Map(
     planned.flatMap(({ deleted, dayId }) => (deleted && dayId ? [[deleted, dayId]] : [])),
   );
   const lists = [
     ...[...days.values()].map(({ id, tombstones }) => ({ dayId: id, tombstones })),
-    ...[...restored].map(([{ tombstones }, dayId]) => ({ dayId, tombstones })),
+    ...[...restored].map(([{ tombstones }, dayId]) => ({
+      dayId,
+      tombstones: tombstones.filter(({ id }) => !clips.has(id)),
+    })),
   ];
   const staying = projects
     .flatMap(({ deletedDays }) => deletedDays)
