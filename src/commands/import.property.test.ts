@@ -51,6 +51,8 @@ const RARE_RUNS = [
   '0 log 0, 0 send 0, 0 undo 0, 0 sendAsCopy 1, 1 deleteDay 0, 2 send 1',
   // A deleted day is brought back after a take that it had removed.
   '0 log 0, 0 send 1, 1 log 0, 0 undo 0, 1 sendAsCopy 1, 0 send 0, 1 deleteDay 0, 2 removeClip 0, 2 send 1',
+  // A take comes back to a day through a file that is merged into that day's copy.
+  '2 log 0, 2 send 1, 1 log 0, 2 undo 0, 1 log 0, 1 send 0, 1 sendAsCopy 1, 0 note 2',
 ].map((run) => [
   run
     .split(', ')

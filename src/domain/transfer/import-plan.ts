@@ -8,7 +8,7 @@ import { copyProject } from './copy-project';
 import type { Holdings } from './holdings';
 import { matchDays, type DayChoice, type DayMatch } from './match-days';
 import { mergeClips, type Absent, type Destination } from './merge-clips';
-import { mergeDay } from './merge-day';
+import { mergeDay, withSoundCounters, type DayClips } from './merge-day';
 import { mergeProjects, type MergedProjects } from './merge-projects';
 import type { Clash } from './merge-record';
 import { settleLabels } from './settle-labels';
@@ -210,17 +210,27 @@ export function planImport(
 
   const before = standingByDay(holdings.clips.values());
   const after = standingByDay(new Map([...holdings.clips, ...clips]).values());
+  const clipsOf = (id: string): DayClips => ({ before: before.get(id) ?? [], after: after.get(id) ?? [] });
   const days = new Map(holdings.days);
   const dayClashes = new Map<string, Clash[]>();
   for (const { arriving, held, dayId, isNew } of planned) {
     const sent = { ...arriving.record, projectId };
     if (dayId && isNew) days.set(dayId, withAliases({ ...sent, id: dayId }, [sent.id]));
     else if (dayId && held) {
-      const dayClips = { before: before.get(dayId) ?? [], after: after.get(dayId) ?? [] };
-      const { record, clashes: found } = mergeDay(held, { ...arriving, record: sent }, dayClips, importer);
+      const { record, clashes: found } = mergeDay(
+        held,
+        { ...arriving, record: sent },
+        clipsOf(dayId),
+        importer,
+      );
       days.set(dayId, record);
       dayClashes.set(dayId, found);
     }
+  }
+  for (const id of new Set([...clips.values()].map(({ dayId }) => dayId))) {
+    const day = days.get(id);
+    if (day && holdings.days.has(id) && !dayClashes.has(id))
+      days.set(id, withSoundCounters(day, clipsOf(id), importer));
   }
   for (const day of days.values()) {
     const kept = tombstones.get(day.id) ?? [];

@@ -118,7 +118,9 @@ function otherDays(comparison: Comparison): Pick<ReviewedDay, 'takes' | 'effects
     return [
       {
         takes,
-        effects: [...placeMoves(was, day, comparison), ...effects].map((effect) => `${here}. ${effect}`),
+        effects: [...placeMoves(was, day, comparison), ...effects, ...slateMoves(was, day, comparison)].map(
+          (effect) => `${here}. ${effect}`,
+        ),
       },
     ];
   });

@@ -4,7 +4,7 @@
 import { cameraKey, cardKey, sortCounters } from '../cards/counters';
 import { formatLabel, stepNumber } from '../cards/file-label';
 import { groupBy, sameValue } from '../records/change';
-import { counterField, DAY_FIELDS } from '../records/edited-fields';
+import { counterField, DAY_FIELDS, type Values } from '../records/edited-fields';
 import { amended, editsOf, type Author } from '../records/edits';
 import { compareText, last } from '../records/order';
 import type { Clip, Counter, Day } from '../records/schemas';
@@ -131,6 +131,20 @@ function withBetterProposals(day: Day, theirs: Day): Day {
     : { ...day, counters: sortCounters(counters) };
 }
 
+function corrected(day: Day, corrections: Values, author: Author): Day {
+  const next = amended(DAY_FIELDS, day, DAY_FIELDS.withValues(day, corrections), author);
+  return next.edits === day.edits ? day : next;
+}
+
+/** For a day that is not merged itself, but gets takes through one that is. */
+export function withSoundCounters(day: Day, clips: DayClips, author: Author): Day {
+  return corrected(
+    day,
+    soundCounters({ merged: day, ours: day, theirs: day, history: 'none' }, clips),
+    author,
+  );
+}
+
 /** The day's name may then be another day's too, which the caller settles. */
 export function mergeDay(ours: Day, arriving: ArrivingDay, clips: DayClips, author: Author): Merged<Day> {
   const { record, states, history } = arriving;
@@ -153,6 +167,5 @@ export function mergeDay(ours: Day, arriving: ArrivingDay, clips: DayClips, auth
   const sides = { merged, ours, theirs, history };
   const corrections = new Map<string, unknown>(soundCounters(sides, clips));
   if (!keepsSlate) corrections.set('position', soundPosition(sides, clips));
-  const corrected = amended(DAY_FIELDS, merged, DAY_FIELDS.withValues(merged, corrections), author);
-  return { record: corrected.edits === merged.edits ? merged : corrected, clashes };
+  return { record: corrected(merged, corrections, author), clashes };
 }
