@@ -71,7 +71,7 @@ function formerNames(slate: Slate, camera: string): string[] {
 }
 
 /** A day that is shot out of order follows a counter that the camera has since left behind. */
-function isOvertaken({ day, days }: Slate, camera: string): boolean {
+function isOutOfOrder({ day, days }: Slate, camera: string): boolean {
   const isLater = (other: Day): boolean => compareDays(other, day) > 0 && unitKey(other) === unitKey(day);
   return (
     !hasChecked(day, camera) &&
@@ -97,7 +97,7 @@ export function fileWarnings(slate: Slate, line: Line): Warning[] {
     const text = `${subject} has outgrown ${counted(file.padding, 'digit')}. Check the camera.`;
     warnings.push({ camera, flag: 'Overflow', text, remedy: rollOver(file) });
   }
-  if (!file.checked || (!user && isOvertaken(slate, camera))) {
+  if (!file.checked || (!user && isOutOfOrder(slate, camera))) {
     warnings.push({ camera, flag: 'Unchecked', text: `Check that camera ${camera}’s next file is ${label}` });
   }
   return warnings;

@@ -3,7 +3,7 @@
 import { cardKey } from '../cards/counters';
 import { fileKey } from '../cards/file-label';
 import { LIMITS } from '../records/fields';
-import type { SpareFile, Clip, Day } from '../records/schemas';
+import type { Clip, Day, SpareFile } from '../records/schemas';
 import { cardFileOf, onCamera } from '../slate/logging';
 
 function countKey(file: SpareFile): string {
