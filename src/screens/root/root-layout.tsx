@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
@@ -23,7 +22,7 @@ import { ThemeProvider, usePalette } from '@/theme/theme';
 import { reviewFile } from '../import/start-import';
 import { CrashScreen } from '../trouble/crash-screen';
 import { LaunchTrouble } from '../trouble/launch-trouble';
-import { ALL_FONTS } from './font-files';
+import { useFontsSettled } from './load-fonts';
 
 function saveEverything(): void {
   flushTyping();
@@ -68,9 +67,9 @@ function OpenApp(): ReactElement {
 
 /** The splash stays until the fonts and the stored theme are in, so the wrong theme never shows. */
 export function RootLayout(): ReactElement {
-  const [fontsLoaded, fontError] = useFonts(ALL_FONTS);
+  const fontsSettled = useFontsSettled();
   const launch = useLaunch();
-  const waiting = launch.status === 'opening' || !(fontsLoaded || fontError);
+  const waiting = launch.status === 'opening' || !fontsSettled;
   useEffect(() => {
     if (!waiting) hideSplash();
   }, [waiting]);
