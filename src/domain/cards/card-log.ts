@@ -1,7 +1,8 @@
 // What the log says of one card, across days: its clips in the order shot, and each day's counter.
 import { groupBy } from '../records/change';
+import { LIMITS } from '../records/fields';
 import { oldestFirst } from '../records/order';
-import type { Clip, Day } from '../records/schemas';
+import type { Clip, Day, SpareFile } from '../records/schemas';
 import { stateOf } from '../slate/following';
 import { cardFileOf, onCamera } from '../slate/logging';
 import { lineOf, type Slate } from '../slate/slate';
@@ -97,4 +98,16 @@ export function numbersSkippedAtEnd({ days }: Slate, { key }: CardLog): number[]
   return days
     .flatMap(({ spareFiles }) => spareFiles)
     .flatMap((file) => (file.atEnd && cardLogKey(file.camera, file) === key ? [file.number] : []));
+}
+
+/** The day is returned as it is if it had them all. */
+export function withSpareFiles(day: Day, files: readonly SpareFile[]): Day {
+  const keyOf = (file: SpareFile): string =>
+    `${cardLogKey(file.camera, file)}\0${file.number}\0${file.atEnd}`;
+  const known = new Set(day.spareFiles.map(keyOf));
+  const added = new Map(
+    files.flatMap((file) => (known.has(keyOf(file)) ? [] : [[keyOf(file), file] as const])),
+  );
+  const spareFiles = [...day.spareFiles, ...added.values()].slice(0, LIMITS.spareFiles);
+  return spareFiles.length === day.spareFiles.length ? day : { ...day, spareFiles };
 }

@@ -1,8 +1,7 @@
 // Check card: compares a list of a card's files with the log, and says how they differ.
 import { groupBy } from '../records/change';
-import { compareDays } from '../records/order';
 import type { Clip } from '../records/schemas';
-import { unitKey } from '../slate/following';
+import { laterInUnit } from '../slate/following';
 import type { Slate } from '../slate/slate';
 import type { CardClip, Listing } from './card-listing';
 import { cardLogKey, cardLogs, numbersSkippedAtEnd, removedNumbers, type CardLog } from './card-log';
@@ -90,8 +89,7 @@ export function faultCount({ shared, before, missing, later, unlogged, finished 
 function isFinished({ days }: Slate, { key, camera, entries }: CardLog): boolean {
   const end = entries.at(-1);
   if (!end || end.clip) return true;
-  return days
-    .filter((day) => compareDays(day, end.day) > 0 && unitKey(day) === unitKey(end.day))
+  return laterInUnit(end.day, days)
     .flatMap((day) => ownCounter(day, camera) ?? [])
     .some((counter) => counter.standing === 'checked' && cardLogKey(camera, counter) !== key);
 }

@@ -1,10 +1,10 @@
 // A spare file is one that a camera's count says is on the card, but that has no take: it was skipped,
 // or its take was deleted.
-import { cardKey, type CardFile } from '../cards/counters';
-import { fileKey } from '../cards/file-label';
+import { cardLogKey } from '../cards/card-log';
+import type { CardFile } from '../cards/counters';
 import { groupBy } from '../records/change';
 import type { Clip } from '../records/schemas';
-import { cardFileOf, onCamera } from '../slate/logging';
+import { cardFileOf } from '../slate/logging';
 import { filedClips } from './cards-used';
 import type { LoggedDay } from './setup-logs';
 
@@ -76,9 +76,6 @@ function gapsBetween(marks: readonly Mark[]): SpareRun[] {
 
 /** By day. `days` is the whole project, since a card and its gaps run on from one day to the next. */
 export function spareFiles(days: readonly LoggedDay[]): Map<string, SpareRun[]> {
-  const counts = groupBy(
-    days.flatMap(marksOf),
-    ({ camera, file }) => `${cardKey(onCamera(camera, file))}\0${fileKey(file.prefix)}`,
-  );
+  const counts = groupBy(days.flatMap(marksOf), ({ camera, file }) => cardLogKey(camera, file));
   return groupBy([...counts.values()].flatMap(gapsBetween), ({ dayId }) => dayId);
 }

@@ -4,10 +4,10 @@ import { rollOver } from '../cards/reels';
 import { counterField } from '../records/edited-fields';
 import { editsOf } from '../records/edits';
 import { compareDays } from '../records/order';
-import type { Day, Edit, FileCount } from '../records/schemas';
+import type { Edit, FileCount } from '../records/schemas';
 import { counted, dayName, setupName } from '../records/wording';
 import { hasChecked } from './cameras';
-import { unitKey, type Line, type Position } from './following';
+import { laterInUnit, type Line, type Position } from './following';
 import { onCamera } from './logging';
 import { lineOf, nextUnusedShot, type Slate } from './slate';
 
@@ -72,10 +72,9 @@ function formerNames(slate: Slate, camera: string): string[] {
 
 /** A day that is shot out of order follows a counter that the camera has since left behind. */
 function isOutOfOrder({ day, days }: Slate, camera: string): boolean {
-  const isLater = (other: Day): boolean => compareDays(other, day) > 0 && unitKey(other) === unitKey(day);
   return (
     !hasChecked(day, camera) &&
-    days.some((other) => other.figures.takeCount > 0 && isLater(other) && hasChecked(other, camera))
+    laterInUnit(day, days).some((other) => other.figures.takeCount > 0 && hasChecked(other, camera))
   );
 }
 

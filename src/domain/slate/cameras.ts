@@ -1,10 +1,11 @@
+import { withSpareFiles } from '../cards/card-log';
 import { ownCounter, sameCamera, withCounter, type CardFile } from '../cards/counters';
 import type { Change } from '../records/change';
 import { LIMITS } from '../records/fields';
 import { compareDays } from '../records/order';
 import type { Day, FileCount, SpareFile } from '../records/schemas';
 import { clipsIn, EMPTY_LOG } from './day-log';
-import { camerasOf, keepingFile, proposeFile, unitKey, withCameras, type Line } from './following';
+import { camerasOf, keepingFile, laterInUnit, proposeFile, withCameras, type Line } from './following';
 import { lineOf, type Slate } from './slate';
 
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -50,7 +51,7 @@ export function renameFault(slate: Slate, camera: string, name: string): string 
 
 /** The days added in advance that carry on from this one, with the camera under its new name. */
 function renamedAhead({ day, days }: Slate, camera: string, name: string): Day[] {
-  const later = days.filter((other) => compareDays(other, day) > 0 && unitKey(other) === unitKey(day));
+  const later = laterInUnit(day, days);
   const end = later.findIndex((other) => !other.followsCameras || hasChecked(other, camera));
   return (end < 0 ? later : later.slice(0, end))
     .filter(({ cameras }) => cameras.length === 1 && cameras.every((own) => sameCamera(own.name, camera)))
@@ -105,7 +106,7 @@ function skippedAtEnd({ index }: Slate, { camera, file }: Line): SpareFile[] {
 
 /** The counter leaves the old card, so the day keeps what only that counter knew. */
 export function withNewCard(slate: Slate, line: Line, first: FileCount): Day {
-  const spareFiles = [...slate.day.spareFiles, ...skippedAtEnd(slate, line)].slice(0, LIMITS.spareFiles);
+  const day = withSpareFiles(slate.day, skippedAtEnd(slate, line));
   const card = unusedCard(slate, line.camera, line.file);
-  return withCounter({ ...slate.day, spareFiles }, line.camera, { ...first, card });
+  return withCounter(day, line.camera, { ...first, card });
 }

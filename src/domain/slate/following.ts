@@ -39,6 +39,10 @@ export function unitKey({ unit }: Pick<Day, 'unit'>): string {
   return (unit ?? '').toLowerCase();
 }
 
+export function laterInUnit(day: Day, days: readonly Day[]): Day[] {
+  return days.filter((other) => compareDays(other, day) > 0 && unitKey(other) === unitKey(day));
+}
+
 export function proposeFile(camera: string, model: FileCount = FIRST_FILE): CardFile {
   return { ...proposeFirstFile(camera, model), card: 1 };
 }

@@ -1,6 +1,7 @@
 // A slate and a counter say what comes next, so the later edit is not always the right one: it may have
 // been made without the takes that the other side logged. After the fields have merged, both are held
 // against the day's takes, and a correction is stamped so that it travels.
+import { withSpareFiles } from '../cards/card-log';
 import { cameraKey, cardKey, sortCounters } from '../cards/counters';
 import { formatLabel, stepNumber } from '../cards/file-label';
 import { groupBy, sameValue } from '../records/change';
@@ -12,7 +13,6 @@ import { slateKey } from '../slate/takes';
 import type { ArrivingDay } from './arrivals';
 import { isDeliberate, isUnset, sameEdits } from './merge-field';
 import { mergeRecord, type Merged } from './merge-record';
-import { withSpareFiles } from './spare-files';
 
 /** The day's clips that are not removed, before the import and after it. */
 export interface DayClips {

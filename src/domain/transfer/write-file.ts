@@ -1,5 +1,6 @@
 // The first release must be able to read every file, so what it knows is written as it knows it, and the rest
 // goes in keys that it ignores.
+import { withSpareFiles } from '../cards/card-log';
 import { cameraKey, type CardFile } from '../cards/counters';
 import { countOf, readLabel } from '../cards/file-label';
 import { counterField } from '../records/edited-fields';
@@ -11,7 +12,7 @@ import type { Clip, Day, FileCount, Project } from '../records/schemas';
 import { toStamp } from '../records/stamps';
 import { camerasOf, type SlateState } from '../slate/following';
 import { FORMAT_VERSION } from './file-schema';
-import { removedFromCardStarts, withSpareFiles } from './spare-files';
+import { removedFromCardStarts } from './spare-files';
 
 export interface OutgoingDay {
   day: Day;
